@@ -1,0 +1,35 @@
+import dayjs from 'dayjs';
+import {z} from 'zod';
+
+export const monthKeySchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
+
+/** A local calendar month as "YYYY-MM". Keys sort and compare as strings. */
+export type MonthKey = z.infer<typeof monthKeySchema>;
+
+const PAST_MONTH_COUNT = 24;
+export const FUTURE_MONTH_COUNT = 12;
+
+export function getMonthKey(date: Date): MonthKey {
+  return dayjs(date).format('YYYY-MM');
+}
+
+export function addMonths(month: MonthKey, monthCount: number): MonthKey {
+  return dayjs(month).add(monthCount, 'month').format('YYYY-MM');
+}
+
+/** Returns `firstMonth` through `lastMonth`, inclusive. */
+export function listMonths(
+  firstMonth: MonthKey,
+  lastMonth: MonthKey,
+): MonthKey[] {
+  const length = dayjs(lastMonth).diff(firstMonth, 'month') + 1;
+  return Array.from({length}, (_, index) => addMonths(firstMonth, index));
+}
+
+/** Returns the months that the month switcher offers, oldest first. */
+export function listSelectableMonths(currentMonth: MonthKey): MonthKey[] {
+  return listMonths(
+    addMonths(currentMonth, -PAST_MONTH_COUNT),
+    addMonths(currentMonth, FUTURE_MONTH_COUNT),
+  );
+}
