@@ -1,0 +1,24 @@
+import type {
+  PhotoPicker,
+  PhotoPickerResult,
+} from '@services/PhotoPicker/PhotoPicker';
+
+export class FakePhotoPicker implements PhotoPicker {
+  /** What `pickImages` resolves, or the error that it rejects with. */
+  result: PhotoPickerResult | Error = {status: 'cancelled'};
+  /** The `maxCount` argument of each `pickImages` call. */
+  readonly requestedMaxCounts: number[] = [];
+  deleteCallCount = 0;
+
+  async pickImages(maxCount: number): Promise<PhotoPickerResult> {
+    this.requestedMaxCounts.push(maxCount);
+    if (this.result instanceof Error) {
+      throw this.result;
+    }
+    return this.result;
+  }
+
+  async deleteTemporaryFiles(): Promise<void> {
+    this.deleteCallCount += 1;
+  }
+}
