@@ -1,0 +1,59 @@
+import type {MccRange} from './mccCode';
+import {mergeMccLists} from './mccList';
+
+export type ParsedMccCodes = {
+  codes: string[];
+  ranges: MccRange[];
+  /** Distinct tokens that are neither a code nor an ascending range, as typed. */
+  invalidTokens: string[];
+};
+
+/** Hyphens, dashes and minus signs, as the body of a character class. */
+const DASHES = '\\-\\u2010-\\u2015\\u2212\\uFE58\\uFE63\\uFF0D';
+/** Whitespace, zero-width and direction marks, list punctuation, quotes and brackets. */
+const SEPARATORS =
+  '\\s\\u200B-\\u200F\\u202A-\\u202E\\u2060,;:|•·*"\'`«»“”„‘’()[\\]{}';
+const INLINE_SPACE = '[^\\S\\r\\n]';
+const WORD = `[^${SEPARATORS}${DASHES}]+`;
+
+/**
+ * A dash joins the words around it into one token, also when the line wraps
+ * after it. A dash that starts a line is a bullet and joins nothing.
+ */
+const TOKEN_PATTERN = new RegExp(
+  `${WORD}(?:${INLINE_SPACE}*[${DASHES}]+(?:\\s*${WORD})?)*`,
+  'g',
+);
+
+/** "MCC", "MCC-коды", "codes" and the like. "МСС" is often typed in Cyrillic. */
+const LABEL = `(?:(?:[mм][cс]{2}s?|codes?|коды?)[\\s${DASHES}]*){0,2}`;
+const FILLER_PATTERN = new RegExp(`^(?:${LABEL}|and|or|и|или)\\.?$`, 'i');
+const RANGE_PATTERN = new RegExp(
+  `^${LABEL}(\\d{4})(?:\\s*[${DASHES}]+\\s*(\\d{4}))?\\.?$`,
+  'i',
+);
+
+/**
+ * Parses a typed or pasted list of codes and ranges. `codes` and `ranges` are
+ * in the canonical form of `mergeMccLists`, however `text` groups them.
+ */
+export function parseMccCodes(text: string): ParsedMccCodes {
+  const mccRanges: MccRange[] = [];
+  const invalidTokens: string[] = [];
+  for (const token of new Set(text.match(TOKEN_PATTERN))) {
+    const range = parseRange(token);
+    if (range) {
+      mccRanges.push(range);
+    } else if (!FILLER_PATTERN.test(token)) {
+      invalidTokens.push(token);
+    }
+  }
+  const list = mergeMccLists({mccCodes: [], mccRanges});
+  return {codes: list.mccCodes, ranges: list.mccRanges, invalidTokens};
+}
+
+/** Reads a single code as a range of one. */
+function parseRange(token: string): MccRange | null {
+  const [, start, end = start] = RANGE_PATTERN.exec(token) ?? [];
+  return start && end && start <= end ? {start, end} : null;
+}
