@@ -2,6 +2,18 @@ import {z} from 'zod';
 
 import {mccCodeSchema, mccRangeSchema} from '../mcc/mccCode';
 import {monthKeySchema} from '../month/month';
+import {
+  createOptionalTextSchema,
+  idSchema,
+  nameSchema,
+  timestampSchema,
+} from '../userData/fieldSchemas';
+import {
+  MAX_CATEGORY_NOTE_LENGTH,
+  MAX_MCC_CHIP_COUNT,
+  MAX_PERCENT,
+  MIN_PERCENT,
+} from '../userData/limits';
 
 export const CATEGORY_STATUSES = [
   'active',
@@ -10,22 +22,54 @@ export const CATEGORY_STATUSES = [
   'capReached',
 ] as const;
 
-export const categorySchema = z.object({
-  id: z.string().min(1),
-  cardId: z.string().min(1),
-  month: monthKeySchema,
-  name: z.string().min(1).max(40),
-  icon: z.string(),
-  percent: z.number().min(0.1).max(100),
-  mccCodes: z.array(mccCodeSchema),
-  mccRanges: z.array(mccRangeSchema).default([]),
-  status: z.enum(CATEGORY_STATUSES).default('active'),
-  note: z.string().max(80).nullable().default(null),
-  seriesId: z.string().nullable().default(null),
-  source: z.enum(['manual', 'screenshot', 'copied']),
-  createdAt: z.iso.datetime({offset: true}),
-});
+export const percentSchema = z
+  .number()
+  .min(MIN_PERCENT)
+  .max(MAX_PERCENT)
+  .refine(
+    percent => Math.round(percent * 10) / 10 === percent,
+    'percent must have at most one decimal digit.',
+  );
+
+const chipLimitCheck = z.refine<{mccCodes: unknown[]; mccRanges: unknown[]}>(
+  ({mccCodes, mccRanges}) =>
+    mccCodes.length + mccRanges.length <= MAX_MCC_CHIP_COUNT,
+  {
+    path: ['mccCodes'],
+    error: `mccCodes and mccRanges must have at most ${MAX_MCC_CHIP_COUNT} items together.`,
+  },
+);
+
+export const categoryDraftSchema = z
+  .object({
+    cardId: idSchema,
+    month: monthKeySchema,
+    name: nameSchema,
+    icon: z.string(),
+    percent: percentSchema,
+    mccCodes: z.array(mccCodeSchema).overwrite(codes => [...new Set(codes)]),
+    mccRanges: z.array(mccRangeSchema).default([]),
+    status: z.enum(CATEGORY_STATUSES).default('active'),
+    note: createOptionalTextSchema(MAX_CATEGORY_NOTE_LENGTH),
+  })
+  .check(chipLimitCheck);
+
+export const categorySchema = z
+  .object({
+    id: idSchema,
+    ...categoryDraftSchema.shape,
+    seriesId: idSchema.nullable().default(null),
+    source: z.enum(['manual', 'screenshot', 'copied']),
+    createdAt: timestampSchema,
+  })
+  .check(chipLimitCheck);
 
 export type CashbackCategory = z.infer<typeof categorySchema>;
 
+/** The fields of a category that the user edits. */
+export type CategoryDraft = z.infer<typeof categoryDraftSchema>;
+
 export type CategoryStatus = CashbackCategory['status'];
+
+/** "This month", or "This and later months" of the category's series. */
+export type SeriesScope = 'month' | 'series';

@@ -1,13 +1,21 @@
 import {z} from 'zod';
 
 import {mccCodeSchema} from '../mcc/mccCode';
+import {idSchema, nameSchema} from '../userData/fieldSchemas';
+
+export const merchantDraftSchema = z.object({
+  name: nameSchema,
+  mccCode: mccCodeSchema.nullable().default(null),
+  categoryKey: z.string().min(1),
+});
 
 export const merchantSchema = z.object({
-  id: z.string().min(1),
-  name: z.string().min(1).max(40),
-  mccCode: mccCodeSchema.nullable(),
-  categoryKey: z.string().min(1),
+  id: idSchema,
+  ...merchantDraftSchema.shape,
 });
 
 /** A shop that the user saved. */
 export type Merchant = z.infer<typeof merchantSchema>;
+
+/** The fields of a merchant that the user edits. */
+export type MerchantDraft = z.infer<typeof merchantDraftSchema>;

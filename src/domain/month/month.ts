@@ -13,6 +13,11 @@ export function getMonthKey(date: Date): MonthKey {
   return dayjs(date).format('YYYY-MM');
 }
 
+/** Returns the local calendar day as "YYYY-MM-DD". */
+export function getDayKey(date: Date): string {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
 export function addMonths(month: MonthKey, monthCount: number): MonthKey {
   return dayjs(month).add(monthCount, 'month').format('YYYY-MM');
 }
@@ -22,7 +27,9 @@ export function listMonths(
   firstMonth: MonthKey,
   lastMonth: MonthKey,
 ): MonthKey[] {
-  const length = dayjs(lastMonth).diff(firstMonth, 'month') + 1;
+  // Rounded, because a month can start an hour late where the clocks change at midnight.
+  const length =
+    Math.round(dayjs(lastMonth).diff(firstMonth, 'month', true)) + 1;
   return Array.from({length}, (_, index) => addMonths(firstMonth, index));
 }
 
@@ -32,4 +39,17 @@ export function listSelectableMonths(currentMonth: MonthKey): MonthKey[] {
     addMonths(currentMonth, -PAST_MONTH_COUNT),
     addMonths(currentMonth, FUTURE_MONTH_COUNT),
   );
+}
+
+/** Returns the selectable month that is nearest to `month`. */
+export function clampToSelectableMonths(
+  month: MonthKey,
+  currentMonth: MonthKey,
+): MonthKey {
+  const firstMonth = addMonths(currentMonth, -PAST_MONTH_COUNT);
+  const lastMonth = addMonths(currentMonth, FUTURE_MONTH_COUNT);
+  if (month < firstMonth) {
+    return firstMonth;
+  }
+  return month > lastMonth ? lastMonth : month;
 }
