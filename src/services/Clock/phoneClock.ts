@@ -1,0 +1,5 @@
+import type {Clock} from './Clock';
+
+export const phoneClock: Clock = {
+  getNow: () => new Date(),
+};
