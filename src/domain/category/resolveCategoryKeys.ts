@@ -1,11 +1,9 @@
-import {splitIntoWords} from '../text/normalizeText';
-import {getCategoryTerms} from './categoryTerms';
+import {parseCategoryName} from './parseCategoryName';
 
-/** Returns the key of every standard category that `name` covers. */
+/**
+ * Returns the key of every standard category that `name` covers, in the order
+ * named. A shop's name gives none, and so does a category limited to one shop.
+ */
 export function resolveCategoryKeys(name: string): readonly string[] {
-  const keys = [name, ...name.split(/,|&| and | и /)].flatMap(part => {
-    const text = splitIntoWords(part).join(' ');
-    return getCategoryTerms().find(term => term.text === text)?.keys ?? [];
-  });
-  return [...new Set(keys)];
+  return parseCategoryName(name).keys;
 }

@@ -6,8 +6,10 @@ export interface StandardCategory {
   name: Localized;
   /** A Material Design Icons name. */
   icon: string;
-  /** Banks' names for the category, and what a person types at the till. */
+  /** Other names that banks give the category. */
   synonyms: Localized<string[]>;
+  /** Single purchases that a person types at the till, such as "haircut". */
+  keywords: Localized<string[]>;
   /**
    * The categories under which some banks reward a purchase of this one. The
    * relation is directed: Groceries may pay at an off-licence, but Alcohol

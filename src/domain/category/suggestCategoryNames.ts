@@ -1,6 +1,8 @@
 import type {Language} from '../text/language';
-import {normalizeText} from '../text/normalizeText';
-import {STANDARD_CATEGORIES} from './standardCategories';
+import {splitIntoWords} from '../text/normalizeText';
+import {suggestCategoryIcon} from './categoryIcons';
+import {type CategoryTerm, getCategoryTerms} from './categoryTerms';
+import {getStandardCategory, STANDARD_CATEGORIES} from './standardCategories';
 
 export interface CategoryNameSuggestion {
   name: string;
@@ -9,16 +11,53 @@ export interface CategoryNameSuggestion {
 
 const MAX_SUGGESTION_COUNT = 8;
 
-/** Returns names that complete `text`, or the everyday ones when it is empty. */
+/**
+ * Returns one name for each category that `text` begins to spell, best first,
+ * or the everyday categories while `text` is empty.
+ */
 export function suggestCategoryNames(
   text: string,
   language: Language,
 ): CategoryNameSuggestion[] {
-  return STANDARD_CATEGORIES.filter(
-    category =>
-      category.isSuggested &&
-      normalizeText(category.name[language]).includes(normalizeText(text)),
-  )
+  const names =
+    text.trim() === ''
+      ? STANDARD_CATEGORIES.map(category => category.name[language])
+      : listCompletions(splitIntoWords(text).join(' '), language);
+  return names
     .slice(0, MAX_SUGGESTION_COUNT)
-    .map(({name, icon}) => ({name: name[language], icon}));
+    .map(name => ({name, icon: suggestCategoryIcon(name)}));
+}
+
+/** A synonym is offered as banks write it, and a keyword as its category. */
+function listCompletions(prefix: string, language: Language): string[] {
+  const nameByKeys = new Map<string, string>();
+  for (const {wording, keys, isKeyword} of findTermsByPrefix(prefix)) {
+    const category = getStandardCategory(keys[0] ?? '');
+    if (category?.isSuggested && !nameByKeys.has(keys.join())) {
+      nameByKeys.set(
+        keys.join(),
+        isKeyword ? category.name[language] : capitalizeText(wording),
+      );
+    }
+  }
+  return [...nameByKeys.values()];
+}
+
+function findTermsByPrefix(prefix: string): CategoryTerm[] {
+  if (prefix === '') {
+    return [];
+  }
+  const terms = getCategoryTerms().filter(term => term.text.includes(prefix));
+  const leadingMatches = terms.filter(term => term.text.startsWith(prefix));
+  return [
+    ...leadingMatches.filter(term => !term.isKeyword),
+    ...terms.filter(
+      term => !term.isKeyword && term.text.includes(` ${prefix}`),
+    ),
+    ...leadingMatches.filter(term => term.isKeyword),
+  ];
+}
+
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,5 +1,12 @@
 import merchants from '../../data/merchants.json';
 import type {Localized} from '../text/language';
+import {splitIntoWords} from '../text/normalizeText';
+import {
+  getMentionKeys,
+  getSpellingKeys,
+  listWordRuns,
+  type WordRun,
+} from './merchantSpellings';
 
 /** A well-known chain or service. */
 export interface BundledMerchant {
@@ -11,3 +18,44 @@ export interface BundledMerchant {
 }
 
 export const BUNDLED_MERCHANTS: readonly BundledMerchant[] = merchants;
+
+let merchantByKey: Map<string, BundledMerchant> | undefined;
+let mentionKeys: Set<string> | undefined;
+
+/** Returns the names and other spellings of `merchant`, each once. */
+export function listSpellings({name, spellings}: BundledMerchant): string[] {
+  return [...new Set([name.en, name.ru, ...spellings])];
+}
+
+/** Returns the bundled shop of which `text` is a spelling. */
+export function findBundledMerchant(text: string): BundledMerchant | undefined {
+  const index = (merchantByKey ??= indexMerchantsByKey());
+  return getSpellingKeys(text)
+    .map(key => index.get(key))
+    .find(Boolean);
+}
+
+/** Whether `run` spells a bundled shop, in any inflection. */
+export function isBundledMerchantRun(run: WordRun): boolean {
+  const keys = (mentionKeys ??= new Set(
+    BUNDLED_MERCHANTS.flatMap(listSpellings)
+      .map(splitIntoWords)
+      .flatMap(getMentionKeys),
+  ));
+  return run.keys.some(key => keys.has(key));
+}
+
+/** Whether a bundled shop occurs anywhere in the normalised `words`. */
+export function hasBundledMerchant(words: readonly string[]): boolean {
+  return listWordRuns(words).some(isBundledMerchantRun);
+}
+
+function indexMerchantsByKey(): Map<string, BundledMerchant> {
+  const index = new Map<string, BundledMerchant>();
+  for (const merchant of BUNDLED_MERCHANTS) {
+    for (const key of listSpellings(merchant).flatMap(getSpellingKeys)) {
+      index.set(key, merchant);
+    }
+  }
+  return index;
+}

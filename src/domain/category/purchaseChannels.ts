@@ -1,0 +1,25 @@
+import type {Phrase} from './splitCategoryName';
+
+const PAYMENT_METHOD =
+  /(?:^| )(?:(?:\S+ ?)?(?:pay|пэй)|paypal|venmo|(?:\S+ )?wallets?|contactless|nfc|qr|сбп|(?:улыбк|биометри|бесконтактн|токен|стикер)\S*)(?= |$)/;
+
+/** Wording that introduces a channel, whatever the channel is called. */
+const CHANNEL_INTRODUCTION =
+  /(?:^| )(?:through|thru|via|using|через|при (?:оплате|заказе|бронировании)|с оплатой|за оплату|в сервисе|в разделе|в городе)(?= |$)/;
+
+/** The nouns from which banks form the names of their apps and portals. */
+const PORTAL_NOUN =
+  /(?:travel|portal|website|\bapp|тр[еэ]вел|путешестви|афиш|шопп?инг|портал|приложени|сайт|банк)[а-я]{0,2}(?= |$)|(?:^| )в \S+ онлайн$/;
+
+/** Whether `phrase` refers to a portal, an app or a payment method. */
+export function hasPurchaseChannel(phrase: Phrase): boolean {
+  const text = phrase.join(' ');
+  return [PAYMENT_METHOD, CHANNEL_INTRODUCTION, PORTAL_NOUN].some(pattern =>
+    pattern.test(text),
+  );
+}
+
+/** Whether `phrase` is a payment method and nothing else: "Apple Pay". */
+export function isPaymentMethod(phrase: Phrase): boolean {
+  return phrase.join(' ').replace(PAYMENT_METHOD, '') === '';
+}
