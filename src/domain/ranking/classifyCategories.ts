@@ -1,0 +1,137 @@
+import {ALL_PURCHASES_KEY} from '../category/standardCategories';
+import type {CategoryIndex} from './categoryIndex';
+import {compareMatches, findBestMatch, isEarning, type Match} from './match';
+import {
+  matchBaseRates,
+  matchKind,
+  matchRelatedKeys,
+  matchWholeWords,
+} from './matchCategories';
+import type {Target} from './resolveQuery';
+
+/** Each list has a card once, highest percent first. */
+export interface Classification {
+  /** The card to pay with. The same object stays in its list. */
+  bestMatch: Match | null;
+  matches: Match[];
+  possibleMatches: Match[];
+  baseRates: Match[];
+  inactiveMatches: Match[];
+  /** Whether the query may mean kinds of purchase with different answers. */
+  isAmbiguous: boolean;
+  /** Whether "No card has this category this month." applies. */
+  hasNoCategory: boolean;
+}
+
+/** Sorts the categories that match a target into the result lists. */
+export function classifyCategories(
+  index: CategoryIndex,
+  {kinds, nameText, isTerm = false}: Target,
+): Classification {
+  const matchesByKind = kinds.map(kind => matchKind(index, kind));
+  const kindMatches = matchesByKind.flat();
+  const nameMatches = nameText ? matchWholeWords(index, nameText, isTerm) : [];
+  const direct = [...kindMatches, ...subtractMatches(nameMatches, kindMatches)];
+  const related = subtractMatches(
+    kinds.flatMap(kind => matchRelatedKeys(index, kind)),
+    kindMatches,
+  ).filter(match => !isInactive(match));
+
+  const {matches, unlisted} = splitActiveMatches(direct.filter(isActive));
+  const base = excludeOutpaid(matchBaseRates(index, kinds[0]), matches);
+  const activeBase = base.filter(isActive);
+  const isBaseExcluded = kinds[0]?.mccEntry?.isExcludedFromBaseRate ?? false;
+  const baseRates = isBaseExcluded ? [] : listBestPerCard(activeBase);
+  const matchedCards = new Set(matches.map(({card}) => card));
+  const isAmbiguous = !isTerm && hasDifferentWinners(matchesByKind);
+
+  return {
+    bestMatch: isAmbiguous ? null : findBestMatch(matches, baseRates, unlisted),
+    matches,
+    possibleMatches: listBestPerCard([
+      ...unlisted.filter(({card}) => !matchedCards.has(card)),
+      ...[...direct, ...base].filter(isConditional),
+      ...subtractMatches(related, matches),
+      ...(isBaseExcluded ? activeBase : []),
+    ]),
+    baseRates,
+    inactiveMatches: listBestPerCard([...direct, ...base].filter(isInactive)),
+    isAmbiguous,
+    hasNoCategory:
+      direct.length + related.length === 0 &&
+      (base.length === 0 || kinds[0]?.id !== ALL_PURCHASES_KEY),
+  };
+}
+
+/** Once a category lists the code, those that list no codes leave the ranked list. */
+function splitActiveMatches(active: readonly Match[]) {
+  const unlisted = active.some(({matchReason}) => matchReason === 'listsCode')
+    ? active.filter(({matchReason}) => matchReason === 'typicalForCode')
+    : [];
+  return {
+    matches: listBestPerCard(subtractMatches(active, unlisted)),
+    unlisted,
+  };
+}
+
+/** Leaves out the base rates of cards with a match that pays as much. */
+function excludeOutpaid(
+  baseRates: readonly Match[],
+  matches: readonly Match[],
+): Match[] {
+  const percentByCard = new Map(
+    matches
+      .filter(isEarning)
+      .map(({card, category}) => [card, category.percent]),
+  );
+  return baseRates.filter(
+    ({card, category}) => category.percent > (percentByCard.get(card) ?? 0),
+  );
+}
+
+function hasDifferentWinners(matchesByKind: readonly Match[][]): boolean {
+  const [firstMatches = [], ...otherMatches] = matchesByKind;
+  const winner = findBestMatch(firstMatches)?.category;
+  return otherMatches.some(
+    matches => findBestMatch(matches)?.category !== winner,
+  );
+}
+
+/** Keeps each card's highest earning match, or else its highest match. */
+function listBestPerCard(matches: readonly Match[]): Match[] {
+  const matchByCardId = new Map<string, Match>();
+  for (const match of matches) {
+    const best = matchByCardId.get(match.card.id);
+    if (!best || isBetterMatch(match, best)) {
+      matchByCardId.set(match.card.id, match);
+    }
+  }
+  return [...matchByCardId.values()].sort(compareMatches);
+}
+
+function isBetterMatch(match: Match, other: Match): boolean {
+  return isEarning(match) === isEarning(other)
+    ? match.category.percent > other.category.percent
+    : isEarning(match);
+}
+
+/** Returns the `matches` whose category is not among `others`. */
+function subtractMatches(
+  matches: readonly Match[],
+  others: readonly Match[],
+): Match[] {
+  const categories = new Set(others.map(({category}) => category));
+  return matches.filter(({category}) => !categories.has(category));
+}
+
+function isActive({category}: Match): boolean {
+  return category.status === 'active';
+}
+
+function isConditional({category}: Match): boolean {
+  return category.status === 'conditional';
+}
+
+function isInactive({category}: Match): boolean {
+  return category.status === 'notActivated' || category.status === 'capReached';
+}

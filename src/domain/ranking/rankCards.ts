@@ -1,0 +1,69 @@
+import {getCategoryIndex, type RankingData} from './categoryIndex';
+import {type Classification, classifyCategories} from './classifyCategories';
+import {createCategoryKinds, type PurchaseKind} from './purchaseKind';
+import {resolveQuery} from './resolveQuery';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+export interface Ranking extends Classification {
+  /**
+   * What the query was ranked as: a code, a merchant, a category's own name or
+   * standard categories. The likeliest is first.
+   */
+  targets: readonly PurchaseKind[];
+  /** Completions of a partly typed query, the user's own first. */
+  suggestions: PurchaseKind[];
+  /** Whether the text resembles no category, merchant or name. */
+  isUnrecognized: boolean;
+}
+
+const EMPTY_RANKING: Ranking = {
+  bestMatch: null,
+  matches: [],
+  possibleMatches: [],
+  baseRates: [],
+  inactiveMatches: [],
+  isAmbiguous: false,
+  hasNoCategory: false,
+  targets: [],
+  suggestions: [],
+  isUnrecognized: false,
+};
+
+/** Ranks the cards for a category, merchant or MCC as typed. See docs/ranking.md. */
+export function rankCards({
+  query,
+  ...data
+}: RankingData & {query: string}): Ranking {
+  const index = getCategoryIndex(data);
+  const target = resolveQuery(index, query);
+  if (!target) {
+    return EMPTY_RANKING;
+  }
+  const classification = classifyCategories(index, target);
+  const completions =
+    target.completions ?? (classification.isAmbiguous ? target.kinds : []);
+  return {
+    ...classification,
+    targets: target.kinds,
+    suggestions: completions.filter(isSuggested).slice(0, MAX_SUGGESTION_COUNT),
+    isUnrecognized: target.kinds.length === 0,
+  };
+}
+
+/** Ranks the cards for one standard category, whatever its name is in the app's language. */
+export function rankCardsByKey({
+  categoryKey,
+  ...data
+}: RankingData & {categoryKey: string}): Ranking {
+  const kinds = createCategoryKinds([categoryKey]);
+  return {
+    ...EMPTY_RANKING,
+    ...classifyCategories(getCategoryIndex(data), {kinds}),
+    targets: kinds,
+  };
+}
+
+function isSuggested({type, standardCategory}: PurchaseKind): boolean {
+  return type !== 'category' || standardCategory?.isSuggested === true;
+}
