@@ -1,0 +1,64 @@
+import {getFieldNames, readProjectFile} from '../contracts';
+import {findCaptures} from './iosFiles';
+import {getDictionaryKeys, getPropertyNames} from './swiftSource';
+
+const MODULES_DIRECTORY = 'ios/Whichback/Modules';
+
+/** The TypeScript fields that iOS has no use for. */
+const UNREAD_FIELDS = ['channelName', 'generatedAt', 'pageSegmentationMode', 'percent'];
+
+function getExpectedFields(filePath, ...typeNames) {
+  return typeNames
+    .flatMap(typeName => getFieldNames(filePath, typeName))
+    .filter(fieldName => !UNREAD_FIELDS.includes(fieldName))
+    .sort();
+}
+
+describe('the widget', () => {
+  const contractPath = 'src/domain/widget/widgetSnapshot.ts';
+  const swiftPath = 'ios/WhichbackWidget/WidgetSnapshot.swift';
+
+  test('decodes the own and inherited fields of WidgetSnapshot', () => {
+    expect(getPropertyNames(swiftPath, 'WidgetSnapshot').sort()).toEqual(
+      getExpectedFields(contractPath, 'WidgetSnapshot', 'WidgetMonth'),
+    );
+  });
+
+  test.each(['WidgetMonth', 'WidgetCard', 'WidgetCategory', 'WidgetTopCategory', 'WidgetLabels'])(
+    'decodes the fields of %s',
+    typeName => {
+      expect(getPropertyNames(swiftPath, typeName).sort()).toEqual(getExpectedFields(contractPath, typeName));
+    },
+  );
+});
+
+describe('the reminder scheduler', () => {
+  const contractPath = 'src/services/ReminderScheduler/ReminderScheduler.ts';
+  const swiftPath = `${MODULES_DIRECTORY}/ReminderScheduler/ReminderSchedule.swift`;
+
+  test.each(['ReminderSchedule', 'Reminder'])('decodes the fields of %s', typeName => {
+    expect(getPropertyNames(swiftPath, typeName).sort()).toEqual(getExpectedFields(contractPath, typeName));
+  });
+});
+
+describe('the text recogniser', () => {
+  const contractPath = 'src/specs/NativeTextRecognizer.ts';
+  const directory = `${MODULES_DIRECTORY}/TextRecognizer`;
+
+  test.each([
+    ['ImageInfo', 'getImageInfo'],
+    ['RecognizedWord', 'serializeWord'],
+  ])('returns the fields of %s', (typeName, functionName) => {
+    expect(getDictionaryKeys(`${directory}/TextRecognizer.swift`, functionName).sort()).toEqual(
+      getExpectedFields(contractPath, typeName),
+    );
+  });
+
+  test('reads the fields of RecognitionOptions', () => {
+    const source = readProjectFile(`${directory}/RCTNativeTextRecognizer.mm`);
+
+    expect(findCaptures(source, /options\.(\w+)\(\)/g).sort()).toEqual(
+      getExpectedFields(contractPath, 'RecognitionOptions'),
+    );
+  });
+});
