@@ -1,0 +1,20 @@
+<?xml version="1.0" encoding="utf-8"?>
+<LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
+  android:id="@+id/widget_row"
+  style="@style/WidgetRow">
+
+  <ImageView
+    android:id="@+id/widget_marker"
+    style="@style/WidgetMarker" />
+
+  <TextView
+    android:id="@+id/widget_card_name"
+    style="@style/WidgetCardName" />
+
+  <LinearLayout
+    android:id="@+id/widget_chip_lines"
+    android:layout_width="0dp"
+    android:layout_height="wrap_content"
+    android:layout_weight="1"
+    android:orientation="vertical" />
+</LinearLayout>
