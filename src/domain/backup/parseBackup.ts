@@ -21,11 +21,14 @@ const newerEnvelopeSchema = z.object({
   schemaVersion: z.int().gt(SCHEMA_VERSION),
 });
 
+/** Visits no item, so that validation can stop at the first invalid record. */
+const collectionSchema = z.custom<unknown[]>(Array.isArray);
+
 const envelopeSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
-  cards: z.array(z.unknown()),
-  categories: z.array(z.unknown()),
-  merchants: z.array(z.unknown()).nullish(),
+  cards: collectionSchema,
+  categories: collectionSchema,
+  merchants: collectionSchema.nullish(),
 });
 
 /** Returns all of the file's data, or throws `BackupFormatError`. */
