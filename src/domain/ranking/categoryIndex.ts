@@ -1,11 +1,13 @@
 import type {Card} from '../card/card';
 import type {CashbackCategory} from '../category/category';
-import {ALL_PURCHASES_KEY} from '../category/standardCategories';
 import {countMccChips} from '../mcc/mccList';
 import type {Merchant} from '../merchant/merchant';
 import {memoizeLastCall} from './memoizeLastCall';
-import {type PurchaseKind, resolveNameKinds} from './purchaseKind';
-import {toSearchText} from './searchText';
+import {
+  createNameResolver,
+  type NameResolver,
+  type ResolvedName,
+} from './resolveName';
 
 export interface RankingData {
   cards: readonly Card[];
@@ -13,15 +15,6 @@ export interface RankingData {
   categories: readonly CashbackCategory[];
   /** The saved merchants. */
   merchants: readonly Merchant[];
-}
-
-export interface ResolvedName {
-  searchText: string;
-  words: readonly string[];
-  kinds: readonly PurchaseKind[];
-  isBaseRate: boolean;
-  /** Whether the name covers particular merchants and nothing else. */
-  isMerchantOffer: boolean;
 }
 
 export interface IndexEntry {
@@ -32,8 +25,7 @@ export interface IndexEntry {
 }
 
 /** One month's categories, arranged so that a query reads only those it can match. */
-export interface CategoryIndex {
-  merchants: readonly Merchant[];
+export interface CategoryIndex extends NameResolver {
   nameBySearchText: Map<string, ResolvedName>;
   baseRateEntries: IndexEntry[];
   /** This and the following fields leave out base rates. */
@@ -42,12 +34,7 @@ export interface CategoryIndex {
   entriesByWord: Map<string, IndexEntry[]>;
 }
 
-/** Names recur across cards and months; only saved merchants change their meaning. */
-const getNameCache = memoizeLastCall<
-  [readonly Merchant[]],
-  Map<string, ResolvedName>
->(() => new Map());
-
+const getNameResolver = memoizeLastCall(createNameResolver);
 const getCachedIndex = memoizeLastCall(buildIndex);
 
 /** Indexes the categories whose card exists. Unchanged data is indexed once. */
@@ -61,9 +48,8 @@ function buildIndex(
   merchants: readonly Merchant[],
 ): CategoryIndex {
   const cardById = new Map(cards.map(card => [card.id, card]));
-  const nameCache = getNameCache(merchants);
   const index: CategoryIndex = {
-    merchants,
+    ...getNameResolver(merchants),
     nameBySearchText: new Map(),
     baseRateEntries: [],
     entriesWithCodes: [],
@@ -73,29 +59,12 @@ function buildIndex(
   for (const category of categories) {
     const card = cardById.get(category.cardId);
     if (card) {
-      const name =
-        nameCache.get(category.name) ?? resolveName(category.name, merchants);
-      nameCache.set(category.name, name);
+      const name = index.resolveName(category.name);
       const hasCodes = countMccChips(category) > 0;
       addEntry(index, {card, category, name, hasCodes});
     }
   }
   return index;
-}
-
-function resolveName(
-  categoryName: string,
-  merchants: readonly Merchant[],
-): ResolvedName {
-  const searchText = toSearchText(categoryName);
-  const kinds = resolveNameKinds(categoryName, merchants);
-  return {
-    searchText,
-    words: searchText.split(' '),
-    kinds,
-    isBaseRate: kinds.some(({id}) => id === ALL_PURCHASES_KEY),
-    isMerchantOffer: kinds.every(({type}) => type === 'merchant'),
-  };
 }
 
 function addEntry(index: CategoryIndex, entry: IndexEntry): void {

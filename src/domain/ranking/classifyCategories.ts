@@ -7,7 +7,7 @@ import {
   matchRelatedKeys,
   matchWholeWords,
 } from './matchCategories';
-import type {Target} from './resolveQuery';
+import type {Target} from './purchaseKind';
 
 /** Each list has a card once, highest percent first. */
 export interface Classification {
@@ -38,7 +38,7 @@ export function classifyCategories(
   ).filter(match => !isInactive(match));
 
   const {matches, unlisted} = splitActiveMatches(direct.filter(isActive));
-  const base = excludeOutpaid(matchBaseRates(index, kinds[0]), matches);
+  const base = excludeOutpaid(matchBaseRates(index, kinds), matches);
   const activeBase = base.filter(isActive);
   const isBaseExcluded = kinds[0]?.mccEntry?.isExcludedFromBaseRate ?? false;
   const baseRates = isBaseExcluded ? [] : listBestPerCard(activeBase);

@@ -46,7 +46,7 @@ export function listBestRates({
     tiles: groupKinds(index, language).map(group =>
       createTile(index, group, language),
     ),
-    baseRate: findBestMatch(matchBaseRates(index)),
+    baseRate: findBestMatch(matchBaseRates(index, [])),
   };
 }
 

@@ -52,19 +52,21 @@ export function matchWholeWords(
     .map(({card, category, name}) => ({
       card,
       category,
-      matchReason:
-        isTerm && name.kinds[0]?.type === 'name'
-          ? 'matchesName'
-          : 'similarName',
+      matchReason: isTerm && name.isFreeText ? 'matchesName' : 'similarName',
     }));
 }
 
+/** Returns the base rates, of any status, whose name rules out none of `kinds`. */
 export function matchBaseRates(
   index: CategoryIndex,
-  kind?: PurchaseKind,
+  kinds: readonly PurchaseKind[],
 ): Match[] {
+  const [kind] = kinds;
+  const keys = kinds.map(({standardCategory}) => standardCategory?.key);
   return createMatches(
-    index.baseRateEntries,
+    index.baseRateEntries.filter(
+      ({name}) => !name.excludedKeys.some(key => keys.includes(key)),
+    ),
     kind?.mccEntry?.isExcludedFromBaseRate
       ? 'excludedFromBaseRate'
       : 'baseRate',

@@ -1,17 +1,10 @@
-import {resolveCategoryKeys} from '../category/resolveCategoryKeys';
 import {
   getStandardCategory,
   type StandardCategory,
 } from '../category/standardCategories';
 import {getMccEntry, type MccEntry} from '../mcc/mccEntries';
-import type {Merchant} from '../merchant/merchant';
-import {
-  findMerchant,
-  isMerchantNamedBy,
-  type KnownMerchant,
-} from '../merchant/searchMerchants';
+import type {KnownMerchant} from '../merchant/searchMerchants';
 import type {Localized} from '../text/language';
-import {findCategoryTerm, toSearchText} from './searchText';
 
 interface BaseKind {
   /** Equal for the same kind. A standard category's `id` is its key. */
@@ -31,6 +24,18 @@ export type PurchaseKind = BaseKind &
     | {type: 'category' | 'code' | 'name'}
     | {type: 'merchant'; merchant: KnownMerchant}
   );
+
+/** A resolved query. */
+export interface Target {
+  /** What the query may mean, the likeliest first. Empty when it is not recognised. */
+  kinds: readonly PurchaseKind[];
+  /** Whether the query is a standard term, which asks for all its `kinds` at once. */
+  isTerm?: boolean;
+  /** Search text that also matches as whole words in a category's name. */
+  nameText?: string;
+  /** What a partly typed query may become, the user's own first. */
+  completions?: readonly PurchaseKind[];
+}
 
 export function createCategoryKinds(keys: readonly string[]): PurchaseKind[] {
   return keys
@@ -73,43 +78,10 @@ export function createMerchantKind(merchant: KnownMerchant): PurchaseKind {
   };
 }
 
-/**
- * Returns the standard categories and merchants that `categoryName` covers. A
- * name that covers neither is a kind of its own.
- */
-export function resolveNameKinds(
-  categoryName: string,
-  merchants: readonly Merchant[],
-): PurchaseKind[] {
-  const searchText = toSearchText(categoryName);
-  const term = findCategoryTerm(searchText);
-  if (term) {
-    return createCategoryKinds(term.keys);
-  }
-  const merchant = findMerchant(categoryName, merchants);
-  if (merchant) {
-    return [createMerchantKind(merchant)];
-  }
-  const kinds = removeDuplicateKinds([
-    ...createCategoryKinds(resolveCategoryKeys(categoryName)),
-    ...listPhrases(searchText)
-      .flatMap(phrase => findMerchant(phrase, merchants) ?? [])
-      .filter(candidate => isMerchantNamedBy(candidate, categoryName))
-      .map(createMerchantKind),
-  ]);
-  return kinds.length > 0 ? kinds : [createNameKind(categoryName)];
-}
-
-export function removeDuplicateKinds(
-  kinds: readonly PurchaseKind[],
-): PurchaseKind[] {
-  return [...new Map(kinds.map(kind => [kind.id, kind])).values()];
-}
-
-function createNameKind(name: string): PurchaseKind {
+export function createNameKind(name: string, searchText: string): PurchaseKind {
   return {
     type: 'name',
-    id: `name:${toSearchText(name)}`,
+    id: `name:${searchText}`,
     name: {en: name, ru: name},
     standardCategory: null,
     mccCode: null,
@@ -117,12 +89,17 @@ function createNameKind(name: string): PurchaseKind {
   };
 }
 
-/** Returns every run of consecutive words. */
-function listPhrases(searchText: string): string[] {
-  const words = searchText.split(' ');
-  return words.flatMap((_, start) =>
-    words
-      .slice(start)
-      .map((__, offset) => words.slice(start, start + offset + 1).join(' ')),
-  );
+/** Keeps the first of the `kinds` that share an id. */
+export function removeDuplicateKinds(
+  kinds: readonly PurchaseKind[],
+  getId = (kind: PurchaseKind) => kind.id,
+): PurchaseKind[] {
+  const kindById = new Map<string, PurchaseKind>();
+  for (const kind of kinds) {
+    const id = getId(kind);
+    if (!kindById.has(id)) {
+      kindById.set(id, kind);
+    }
+  }
+  return [...kindById.values()];
 }

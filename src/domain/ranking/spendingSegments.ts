@@ -5,11 +5,8 @@ import {
   getSpendingWeight,
   STANDARD_CATEGORIES,
 } from '../category/standardCategories';
-import {
-  createCategoryKinds,
-  type PurchaseKind,
-  resolveNameKinds,
-} from './purchaseKind';
+import {createCategoryKinds, type PurchaseKind} from './purchaseKind';
+import {createNameResolver} from './resolveName';
 
 /** The estimated share of a category's spending that one merchant or portal gets. */
 const LIMITED_OFFER_SHARE = 0.1;
@@ -41,9 +38,11 @@ const UNCATEGORIZED_SEGMENT: SpendingSegment = {
   isRare: false,
 };
 
+const {resolveName} = createNameResolver([]);
+
 /** Returns the spending on which `offer` pays. */
 export function listOfferSegments({name, status}: Offer): SpendingSegment[] {
-  const kinds = resolveNameKinds(name, []);
+  const {kinds} = resolveName(name);
   const segments = kinds.some(({id}) => id === ALL_PURCHASES_KEY)
     ? listAllSegments()
     : kinds.map(createSegment);
@@ -59,7 +58,7 @@ export function indexBestCategories(
 ): Map<string, CashbackCategory> {
   const categoryByRateId = new Map<string, CashbackCategory>();
   for (const category of categories.filter(({status}) => status === 'active')) {
-    recordRate(categoryByRateId, resolveNameKinds(category.name, []), category);
+    recordRate(categoryByRateId, resolveName(category.name).kinds, category);
   }
   return categoryByRateId;
 }
