@@ -30,3 +30,10 @@ function Root() {
 }
 
 AppRegistry.registerComponent(appName, () => Root);
+
+// An exported file outlives its share sheet, and a terminated import leaves its
+// copies behind. Whatever cannot be deleted now is deleted at the next launch.
+Promise.allSettled([
+  services.backupFileService.deleteTemporaryFiles(),
+  services.photoPicker.deleteTemporaryFiles(),
+]);
