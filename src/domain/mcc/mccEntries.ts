@@ -19,8 +19,8 @@ export interface MccEntry {
    * main code of its category, 2 common, 1 uncommon, 0 rare or obsolete.
    */
   prominence: number;
-  /** Space-separated search words that the descriptions lack. */
-  keywords: string;
+  /** The descriptions, or the brand's name, and further words that find the entry. */
+  searchText: string;
 }
 
 interface CodeRecord extends Localized {
@@ -92,7 +92,7 @@ function createCodeEntry(record: CodeRecord): MccEntry {
     isExcludedFromBaseRate: record.isExcludedFromBaseRate ?? false,
     isBrand: false,
     prominence: record.prominence,
-    keywords: record.keywords ?? '',
+    searchText: [record.en, record.ru, record.keywords].join(' '),
   };
 }
 
@@ -100,11 +100,19 @@ function createBrandEntry(
   {code, name, keywords}: BrandRecord,
   categoryKey: string,
 ): MccEntry {
-  const {en, ru} = name ? {en: name, ru: name} : UNNAMED_BRAND_DESCRIPTION;
-  const prominence = name ? 1 : 0;
+  const localizedDescription = name
+    ? {en: name, ru: name}
+    : UNNAMED_BRAND_DESCRIPTION;
   return {
-    ...createCodeEntry({code, en, ru, categoryKey, prominence, keywords}),
+    code,
+    description: localizedDescription.en,
+    localizedDescription,
+    categoryKey,
+    secondaryCategoryKeys: [],
+    isExcludedFromBaseRate: false,
     isBrand: true,
+    prominence: name ? 1 : 0,
+    searchText: [name, keywords].join(' '),
   };
 }
 

@@ -1,0 +1,100 @@
+import {getCategoryTerms} from '../category/categoryTerms';
+import {splitIntoWords} from '../text/normalizeText';
+import {listMccEntries, type MccEntry} from './mccEntries';
+import {WordIndex} from './WordIndex';
+
+/** The weight of a word, by the kind of text that has it. */
+const WEIGHTS = {
+  description: 4,
+  singleWordTerm: 3,
+  multiWordTerm: 1,
+  brandOrRareDescription: 1,
+};
+
+interface SearchIndex {
+  /** Its documents are the elements of `listMccEntries()`. */
+  entryWords: WordIndex;
+  /** Its documents are the elements of `entryIndexesByCategory`. */
+  categoryWords: WordIndex;
+  entryIndexesByCategory: number[][];
+}
+
+let searchIndex: SearchIndex | undefined;
+
+/**
+ * Returns one score per element of `listMccEntries()`: the best match of the
+ * normalised `queryWord` in the entry's own text, plus its best match in the
+ * terms of the entry's categories. 0 is no match.
+ */
+export function scoreMccEntries(queryWord: string): Uint16Array {
+  searchIndex ??= buildSearchIndex();
+  const {entryWords, categoryWords, entryIndexesByCategory} = searchIndex;
+  const textScores = entryWords.scoreDocuments(queryWord);
+  const categoryScores = categoryWords.scoreDocuments(queryWord);
+
+  const scores = textScores.slice();
+  entryIndexesByCategory.forEach((entryIndexes, categoryIndex) => {
+    const categoryScore = categoryScores[categoryIndex];
+    if (!categoryScore) {
+      return;
+    }
+    for (const entryIndex of entryIndexes) {
+      const score = (textScores[entryIndex] ?? 0) + categoryScore;
+      if (score > (scores[entryIndex] ?? 0)) {
+        scores[entryIndex] = score;
+      }
+    }
+  });
+  return scores;
+}
+
+function buildSearchIndex(): SearchIndex {
+  const entries = listMccEntries();
+  const entryIndexesByKey = groupEntryIndexesByCategoryKey(entries);
+  return {
+    entryWords: indexEntryWords(entries),
+    categoryWords: indexCategoryWords([...entryIndexesByKey.keys()]),
+    entryIndexesByCategory: [...entryIndexesByKey.values()],
+  };
+}
+
+function groupEntryIndexesByCategoryKey(
+  entries: readonly MccEntry[],
+): Map<string, number[]> {
+  const groups = new Map<string, number[]>();
+  entries.forEach((entry, entryIndex) => {
+    for (const key of [entry.categoryKey, ...entry.secondaryCategoryKeys]) {
+      const group = groups.get(key) ?? [];
+      group.push(entryIndex);
+      groups.set(key, group);
+    }
+  });
+  return groups;
+}
+
+function indexEntryWords(entries: readonly MccEntry[]): WordIndex {
+  const index = new WordIndex(entries.length);
+  entries.forEach((entry, entryIndex) => {
+    const weight =
+      entry.isBrand || entry.prominence === 0
+        ? WEIGHTS.brandOrRareDescription
+        : WEIGHTS.description;
+    index.addWords(entryIndex, splitIntoWords(entry.searchText), weight);
+  });
+  return index;
+}
+
+function indexCategoryWords(categoryKeys: string[]): WordIndex {
+  const index = new WordIndex(categoryKeys.length);
+  for (const {words, keys} of getCategoryTerms()) {
+    const weight =
+      words.length === 1 ? WEIGHTS.singleWordTerm : WEIGHTS.multiWordTerm;
+    for (const key of keys) {
+      const categoryIndex = categoryKeys.indexOf(key);
+      if (categoryIndex >= 0) {
+        index.addWords(categoryIndex, words, weight);
+      }
+    }
+  }
+  return index;
+}
