@@ -67,7 +67,8 @@ export interface UserDataActions {
 export interface StorageActions {
   /** Never rejects: a failed read sets `loadStatus`. */
   load: () => Promise<void>;
-  dismissCorruptDataNotice: () => void;
+  /** Never rejects. Sets the unreadable text aside, so that later launches do not report it. */
+  dismissCorruptDataNotice: () => Promise<void>;
   updateSettings: (update: SettingsUpdate) => Promise<void>;
   /** Returns the app to a fresh install, settings included. */
   deleteAllData: () => Promise<void>;

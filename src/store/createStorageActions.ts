@@ -34,9 +34,9 @@ export function createStorageActions({
     await Promise.all([publishWidgets(), publishReminders()]);
   }
 
-  function dismissCorruptDataNotice(): void {
+  async function dismissCorruptDataNotice(): Promise<void> {
     store.setState({hasCorruptData: false});
-    queue
+    await queue
       .enqueue(() => repository.repairCorruptValues(store.getState().settings))
       // A failed repair loses nothing: the notice returns at the next launch.
       .catch(() => undefined);

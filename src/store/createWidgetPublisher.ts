@@ -33,14 +33,18 @@ export function createWidgetPublisher(
 }
 
 export function buildLocalizedSnapshot(
-  state: Pick<AppState, 'cards' | 'categoriesByMonth' | 'language'>,
+  state: Pick<
+    AppState,
+    'cards' | 'categoriesByMonth' | 'merchants' | 'language'
+  >,
   now: Date,
 ): WidgetSnapshot {
-  const {cards, categoriesByMonth, language} = state;
+  const {cards, categoriesByMonth, merchants, language} = state;
   labelsByLanguage[language] ??= buildLabels(language);
   return buildWidgetSnapshot({
     cards,
     categoriesByMonth,
+    merchants,
     now,
     localization: {
       language,

@@ -1,0 +1,82 @@
+import {
+  buildCategories,
+  buildUserData,
+  CHANGE_CONTEXT,
+  getErrorCode,
+} from '@test/changeFactories';
+import {buildCategory} from '@test/factories';
+import {importCategories} from './importCategories';
+
+const TAXI = {name: 'Taxi', percent: 3, icon: 'taxi', status: 'active'};
+const CODES = {mccCodes: ['4121'], mccRanges: [{start: '3351', end: '3441'}]};
+
+function importIntoMarch(categories, rows) {
+  const {data, result} = importCategories(
+    buildUserData({categories}),
+    {cardId: 'card', month: '2027-03', rows},
+    CHANGE_CONTEXT,
+  );
+  return {categories: data.categories, result};
+}
+
+test('adds a row to the card and month, from a screenshot', () => {
+  expect(importIntoMarch([], [TAXI])).toMatchObject({
+    categories: [
+      {...TAXI, cardId: 'card', month: '2027-03', source: 'screenshot'},
+    ],
+    result: {addedCount: 1, updatedCount: 0, skippedCount: 0},
+  });
+});
+
+test("a new row inherits the card's latest codes for its name", () => {
+  const february = buildCategory({name: 'TAXI', month: '2027-02', ...CODES});
+
+  expect(importIntoMarch([february], [TAXI]).categories[1]).toMatchObject(
+    CODES,
+  );
+});
+
+test('an existing row takes the percent and keeps its name, codes, note and series', () => {
+  const existing = buildCategory({
+    ...TAXI,
+    ...CODES,
+    name: 'taxi',
+    percent: 1,
+    note: 'Weekdays',
+    seriesId: 'series',
+  });
+
+  expect(importIntoMarch([existing], [TAXI])).toEqual({
+    categories: [{...existing, percent: 3, source: 'screenshot'}],
+    result: {addedCount: 0, updatedCount: 1, skippedCount: 0},
+  });
+});
+
+test.each([{status: 'conditional'}, {icon: 'car'}])(
+  'an existing row takes the reviewed %j',
+  edit => {
+    const {categories} = importIntoMarch(
+      [buildCategory(TAXI)],
+      [{...TAXI, ...edit}],
+    );
+
+    expect(categories).toMatchObject([edit]);
+  },
+);
+
+test('skips an unchanged row', () => {
+  const existing = buildCategory(TAXI);
+
+  expect(importIntoMarch([existing], [TAXI])).toEqual({
+    categories: [existing],
+    result: {addedCount: 0, updatedCount: 0, skippedCount: 1},
+  });
+});
+
+test.each([
+  ['duplicateName', [], [TAXI, {...TAXI, name: 'taxi '}]],
+  ['categoryLimit', buildCategories(49), [TAXI, {...TAXI, name: 'Cafes'}]],
+  ['invalidValue', [], [{...TAXI, percent: 1.25}]],
+])('refuses the whole import with %s', (expected, categories, rows) => {
+  expect(getErrorCode(() => importIntoMarch(categories, rows))).toBe(expected);
+});
