@@ -4,6 +4,7 @@ describe('codes', () => {
   test.each([
     ['commas', '5411,5812'],
     ['semicolons', '5411; 5812'],
+    ['slashes', '5411/5812'],
     ['spaces', ' 5411  5812 '],
     ['line breaks', '5411\r\n5812\n'],
     ['non-breaking spaces', '5411\u00A05812\u202F'],
@@ -94,6 +95,13 @@ describe('invalid tokens', () => {
       codes: ['5411', '5812'],
       ranges: [],
       invalidTokens: [token],
+    });
+  });
+
+  test('reports a caption and keeps its code', () => {
+    expect(parseMccCodes('5411 – Groceries')).toMatchObject({
+      codes: ['5411'],
+      invalidTokens: ['Groceries'],
     });
   });
 

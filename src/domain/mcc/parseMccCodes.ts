@@ -12,17 +12,19 @@ export type ParsedMccCodes = {
 const DASHES = '\\-\\u2010-\\u2015\\u2212\\uFE58\\uFE63\\uFF0D';
 /** Whitespace, zero-width and direction marks, list punctuation, quotes and brackets. */
 const SEPARATORS =
-  '\\s\\u200B-\\u200F\\u202A-\\u202E\\u2060,;:|•·*"\'`«»“”„‘’()[\\]{}';
+  '\\s\\u200B-\\u200F\\u202A-\\u202E\\u2060,;:/&|•·*"\'`«»“”„‘’()[\\]{}';
 const INLINE_SPACE = '[^\\S\\r\\n]';
 const WORD = `[^${SEPARATORS}${DASHES}]+`;
+const JOINING_DASH = `(?![${DASHES}]+\\s+[a-zа-я])[${DASHES}]+`;
 
 /**
  * A dash joins the words around it into one token, also when the line wraps
- * after it. A dash that starts a line is a bullet and joins nothing.
+ * after it. It joins nothing as a bullet at the start of a line, or before a
+ * caption, as in "5411 – Groceries".
  */
 const TOKEN_PATTERN = new RegExp(
-  `${WORD}(?:${INLINE_SPACE}*[${DASHES}]+(?:\\s*${WORD})?)*`,
-  'g',
+  `${WORD}(?:${INLINE_SPACE}*${JOINING_DASH}(?:\\s*${WORD})?)*`,
+  'gi',
 );
 
 /** "MCC", "MCC-коды", "codes" and the like. "МСС" is often typed in Cyrillic. */

@@ -30,8 +30,12 @@ export function scoreMccEntries(queryWord: string): Uint16Array {
   searchIndex ??= buildSearchIndex();
   const {entryWords, categoryWords, entryIndexesByCategory} = searchIndex;
   const textScores = entryWords.scoreDocuments(queryWord);
-  const categoryScores = categoryWords.scoreDocuments(queryWord);
+  // Nearly every category has a term that starts with any one letter.
+  if (queryWord.length === 1) {
+    return textScores;
+  }
 
+  const categoryScores = categoryWords.scoreDocuments(queryWord);
   const scores = textScores.slice();
   entryIndexesByCategory.forEach((entryIndexes, categoryIndex) => {
     const categoryScore = categoryScores[categoryIndex];

@@ -3,9 +3,9 @@ import {stemWord} from '../category/stemWord';
 import {listMccEntries, type MccEntry} from './mccEntries';
 import {scoreMccEntries} from './scoreMccEntries';
 
-const IGNORED_WORDS = new Set(
-  'a and at for in of on or the в для за и или на по'.split(' '),
-);
+/** Single letters, articles, conjunctions and prepositions. */
+const IGNORED_WORD_PATTERN =
+  /^(?:[a-zа-я]|and|at|for|in|of|on|or|the|для|за|или|на|по)$/;
 
 /** Words that an entry may lack: "shoe store" must find "Shoe shops". */
 const OPTIONAL_STEMS = new Set(
@@ -20,7 +20,7 @@ const PHRASE_SCORE = 12;
 
 /** Returns the entries that match the normalised `queryWords`, best first. */
 export function searchMccEntriesByWords(queryWords: string[]): MccEntry[] {
-  const words = omitWords(queryWords, word => IGNORED_WORDS.has(word));
+  const words = omitWords(queryWords, word => IGNORED_WORD_PATTERN.test(word));
   const requiredWords = omitWords(words, word =>
     OPTIONAL_STEMS.has(stemWord(word)),
   );
@@ -35,7 +35,7 @@ export function searchMccEntriesByWords(queryWords: string[]): MccEntry[] {
       addWordScores(scores, word, requiredWords.includes(word));
     }
   }
-  const phrase = words.length > 1 ? findExactTerm(queryWords) : undefined;
+  const phrase = queryWords.length > 1 ? findExactTerm(queryWords) : undefined;
   return rankEntries(scores, phrase?.keys);
 }
 

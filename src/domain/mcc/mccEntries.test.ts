@@ -1,0 +1,113 @@
+import {
+  ALL_PURCHASES_KEY,
+  getStandardCategory,
+  STANDARD_CATEGORIES,
+} from '../category/standardCategories';
+import {mccCodeSchema} from './mccCode';
+import {
+  getMccEntry,
+  listMccEntries,
+  listMccEntriesByCategory,
+} from './mccEntries';
+
+describe('bundled data', () => {
+  const entries = listMccEntries();
+
+  test('has only 4-digit codes', () => {
+    expect(
+      entries.filter(({code}) => !mccCodeSchema.safeParse(code).success),
+    ).toEqual([]);
+  });
+
+  test('has each code once', () => {
+    expect(new Set(entries.map(({code}) => code)).size).toBe(entries.length);
+  });
+
+  test('describes every code that is not a brand in both languages', () => {
+    const untranslatedEntries = entries.filter(
+      ({isBrand, localizedDescription: {en, ru}}) =>
+        !isBrand && !(/^[A-Z][ -~]+$/.test(en) && /^[А-Я]/.test(ru)),
+    );
+
+    expect(untranslatedEntries).toEqual([]);
+  });
+
+  test('refers only to standard categories', () => {
+    const keys = entries.flatMap(entry => [
+      entry.categoryKey,
+      ...entry.secondaryCategoryKeys,
+    ]);
+
+    expect(keys.filter(key => !getStandardCategory(key))).toEqual([]);
+  });
+
+  test('has codes for every category except the base rate', () => {
+    const keysWithoutCodes = STANDARD_CATEGORIES.map(({key}) => key).filter(
+      key => listMccEntriesByCategory(key).length === 0,
+    );
+
+    expect(keysWithoutCodes).toEqual([ALL_PURCHASES_KEY]);
+  });
+});
+
+describe('getMccEntry', () => {
+  test('returns the descriptions and category of a code', () => {
+    expect(getMccEntry('5411')).toMatchObject({
+      description: 'Grocery stores, supermarkets',
+      localizedDescription: {ru: 'Продуктовые магазины, супермаркеты'},
+      categoryKey: 'groceries',
+      isExcludedFromBaseRate: false,
+      isBrand: false,
+    });
+  });
+
+  test.each([
+    ['3011', 'Aeroflot', 'airlines'],
+    ['3357', 'Hertz', 'carRental'],
+    ['3504', 'Hilton', 'hotels'],
+    ['3074', 'Reserved for a single company', 'airlines'],
+  ])('returns %s as the brand code "%s"', (code, description, categoryKey) => {
+    expect(getMccEntry(code)).toMatchObject({
+      description,
+      categoryKey,
+      isBrand: true,
+    });
+  });
+
+  test.each(['3990', '3991', '3992'])(
+    'puts the multi-purpose code %s in no specific category',
+    code => {
+      expect(getMccEntry(code)?.categoryKey).toBe('other');
+    },
+  );
+
+  test.each([
+    ['cash', '6011'],
+    ['transfers', '4829'],
+    ['betting', '7995'],
+    ['taxes', '9311'],
+    ['utilities', '4900'],
+  ])('excludes %s from the base rate', (_, code) => {
+    expect(getMccEntry(code)?.isExcludedFromBaseRate).toBe(true);
+  });
+
+  test('returns undefined for an unknown code', () => {
+    expect(getMccEntry('1234')).toBeUndefined();
+  });
+});
+
+describe('listMccEntriesByCategory', () => {
+  test.each([
+    ['pharmacies', '5912'],
+    ['fuel', '5541'],
+    ['airlines', '4511'],
+  ])('lists the everyday code of %s first', (categoryKey, expectedCode) => {
+    expect(listMccEntriesByCategory(categoryKey)[0]?.code).toBe(expectedCode);
+  });
+
+  test('lists brands after all other codes', () => {
+    const codes = listMccEntriesByCategory('hotels').map(({code}) => code);
+
+    expect(codes.slice(0, 4)).toEqual(['7011', '7032', '7033', '3501']);
+  });
+});
