@@ -31,8 +31,8 @@ export function getCategoryTerms(): readonly CategoryTerm[] {
         isKeyword: true,
       }),
     ]),
-    ...umbrellaCategories.flatMap(({keys, name, synonyms}) =>
-      createTerms([name.en, name.ru, ...synonyms.en, ...synonyms.ru], {
+    ...umbrellaCategories.flatMap(({keys, synonyms}) =>
+      createTerms([...synonyms.en, ...synonyms.ru], {
         keys,
         isKeyword: false,
       }),

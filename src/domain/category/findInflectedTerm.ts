@@ -1,4 +1,4 @@
-import stopWords from '../../data/stopWords.json';
+import categoryWords from '../../data/categoryWords.json';
 import {
   type CategoryTerm,
   findExactTerm,
@@ -7,23 +7,35 @@ import {
 import {stemWord} from './stemWord';
 
 /** Words that never change a phrase's category: "at", "select", "кешбэк". */
-const FILLER_STEMS = new Set(stopWords.filler.map(stemWord));
+const FILLER_STEMS = new Set(categoryWords.filler.map(stemWord));
 
 /**
  * Words that count only where a term has them: "pet stores" is "pets", but
- * "sports stores" is narrower than "sports".
+ * "sports stores" is narrower than "sports". Synonyms share a group number.
  */
-const GENERIC_STEMS = new Set(stopWords.generic.map(stemWord));
+const GENERIC_GROUP_BY_STEM = new Map(
+  categoryWords.genericSynonyms.flatMap((words, group) =>
+    words.map(word => [stemWord(word), group]),
+  ),
+);
+
+/** Interchangeable words: "прокат машин" is "аренда авто". */
+const REPLACEMENT_BY_STEM = new Map(
+  Object.entries(categoryWords.replacements).map(([word, replacement]) => [
+    stemWord(word),
+    stemWord(replacement),
+  ]),
+);
 
 interface StemmedPhrase {
   /** The stems that are neither filler nor generic, sorted and joined. */
   signature: string;
-  genericStems: string[];
+  genericGroups: number[];
 }
 
 interface StemmedTerm {
   term: CategoryTerm;
-  genericStems: string[];
+  genericGroups: number[];
 }
 
 let termsBySignature: Map<string, StemmedTerm[]> | undefined;
@@ -41,41 +53,46 @@ export function findInflectedTerm(
 
 function findTermByStems({
   signature,
-  genericStems,
+  genericGroups,
 }: StemmedPhrase): CategoryTerm | undefined {
   termsBySignature ??= indexTermsBySignature();
   const match = termsBySignature
     .get(signature)
     ?.find(candidate =>
-      candidate.genericStems.every(stem => genericStems.includes(stem)),
+      candidate.genericGroups.every(group => genericGroups.includes(group)),
     );
   // With no other words, each generic one counts: "other services" is not "other".
   const hasUnmatchedWord =
-    signature === '' && match?.genericStems.length !== genericStems.length;
+    signature === '' && match?.genericGroups.length !== genericGroups.length;
   return hasUnmatchedWord ? undefined : match?.term;
 }
 
 function indexTermsBySignature(): Map<string, StemmedTerm[]> {
   const index = new Map<string, StemmedTerm[]>();
   for (const term of getCategoryTerms()) {
-    const {signature, genericStems} = stemPhrase(term.words);
+    const {signature, genericGroups} = stemPhrase(term.words);
     const candidates = index.get(signature) ?? [];
-    candidates.push({term, genericStems});
+    candidates.push({term, genericGroups});
     index.set(signature, candidates);
   }
   for (const candidates of index.values()) {
-    candidates.sort((a, b) => b.genericStems.length - a.genericStems.length);
+    candidates.sort((a, b) => b.genericGroups.length - a.genericGroups.length);
   }
   return index;
 }
 
 function stemPhrase(words: readonly string[]): StemmedPhrase {
-  const stems = words.map(stemWord).filter(stem => !FILLER_STEMS.has(stem));
+  const stems = words
+    .map(stemWord)
+    .map(stem => REPLACEMENT_BY_STEM.get(stem) ?? stem)
+    .filter(stem => !FILLER_STEMS.has(stem));
   return {
     signature: stems
-      .filter(stem => !GENERIC_STEMS.has(stem))
+      .filter(stem => !GENERIC_GROUP_BY_STEM.has(stem))
       .sort()
       .join(' '),
-    genericStems: stems.filter(stem => GENERIC_STEMS.has(stem)),
+    genericGroups: [
+      ...new Set(stems.flatMap(stem => GENERIC_GROUP_BY_STEM.get(stem) ?? [])),
+    ],
   };
 }

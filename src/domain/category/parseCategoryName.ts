@@ -3,9 +3,10 @@ import {
   hasBundledMerchant,
 } from '../merchant/bundledMerchants';
 import {splitIntoWords} from '../text/normalizeText';
-import {type CategoryTerm, findExactTerm} from './categoryTerms';
+import {findExactTerm} from './categoryTerms';
 import {findInflectedTerm} from './findInflectedTerm';
 import {memoizeByName} from './memoizeByName';
+import {type Conjunct, parseConjuncts} from './parseConjuncts';
 import {hasPurchaseChannel, isPaymentMethod} from './purchaseChannels';
 import {type Phrase, splitCategoryName} from './splitCategoryName';
 import {ALL_PURCHASES_KEY} from './standardCategories';
@@ -16,16 +17,6 @@ interface ParsedCategoryName {
   excludedKeys: readonly string[];
   isPortalLimited: boolean;
 }
-
-interface Conjunct {
-  phrase: Phrase;
-  term?: CategoryTerm;
-  /** The words that narrow `term`, from their preposition on: "at Costco". */
-  qualifier?: Phrase;
-}
-
-const QUALIFIER_PREPOSITION =
-  /^(?:at|in|on|from|with|by|through|thru|via|using|в|во|на|по|за|с|со|от|из|при|через)$/;
 
 /** Bounds the work on a pasted query. A category's name has 40 characters. */
 const MAX_NAME_LENGTH = 200;
@@ -56,7 +47,8 @@ function parseCompoundName(name: string): ParsedCategoryName {
   const unknownRemarks = remarks.filter(remark => !findInflectedTerm(remark));
 
   const isPortalLimited =
-    [...qualifiers, ...unknownRemarks].some(hasPurchaseChannel) ||
+    qualifiers.some(isChannelQualifier) ||
+    unknownRemarks.some(hasPurchaseChannel) ||
     hasChannelConjunct(conjuncts);
   if (
     !isPortalLimited &&
@@ -76,48 +68,12 @@ function parseCompoundName(name: string): ParsedCategoryName {
   return {keys, excludedKeys, isPortalLimited};
 }
 
-function parseConjuncts(phrases: Phrase[]): Conjunct[] {
-  return phrases.map((phrase, index) => {
-    const term =
-      findEllipticalTerm(phrase, phrases[index - 1], phrases[index + 1]) ??
-      findInflectedTerm(phrase);
-    return term ? {phrase, term} : parseQualifiedConjunct(phrase);
-  });
-}
-
-/**
- * Finds a term that `phrase` forms with a neighbour: a fixed pair ("gas and
- * electric"), or one with a shared first or last word ("доставка еды и
- * продуктов", "home and car insurance").
- */
-function findEllipticalTerm(
-  phrase: Phrase,
-  previous: Phrase = [],
-  next: Phrase = [],
-): CategoryTerm | undefined {
-  return [
-    ...['and', 'и'].flatMap(conjunction => [
-      [...previous, conjunction, ...phrase],
-      [...phrase, conjunction, ...next],
-    ]),
-    [...previous.slice(0, -1), ...phrase],
-    [...phrase, ...next.slice(1)],
-  ]
-    .filter(words => words.length > phrase.length)
-    .map(findExactTerm)
-    .find(Boolean);
-}
-
-function parseQualifiedConjunct(phrase: Phrase): Conjunct {
-  for (let index = 1; index < phrase.length; index++) {
-    const term =
-      QUALIFIER_PREPOSITION.test(phrase[index] ?? '') &&
-      findInflectedTerm(phrase.slice(0, index));
-    if (term) {
-      return {phrase, term, qualifier: phrase.slice(index)};
-    }
-  }
-  return {phrase};
+/** "Via Instacart" reads like a channel, but names a shop. */
+function isChannelQualifier(qualifier: Phrase): boolean {
+  return (
+    hasPurchaseChannel(qualifier) &&
+    !findBundledMerchant(qualifier.slice(1).join(' '))
+  );
 }
 
 /** "PayPal" alone is a limit; in "Gas and PayPal" it is a second offer. */

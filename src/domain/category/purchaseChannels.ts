@@ -1,7 +1,7 @@
 import type {Phrase} from './splitCategoryName';
 
 const PAYMENT_METHOD =
-  /(?:^| )(?:(?:\S+ ?)?(?:pay|пэй)|paypal|venmo|(?:\S+ )?wallets?|contactless|nfc|qr|сбп|(?:улыбк|биометри|бесконтактн|токен|стикер)\S*)(?= |$)/;
+  /(?:^| )(?:(?:\S+ ?)?(?:pay|пэй)|paypal|venmo|(?:\S+ )?wallets?|contactless|nfc|qr|сбп|смартфоном|телефоном|часами|(?:улыбк|биометри|бесконтактн|токен|стикер)\S*)(?= |$)/;
 
 /** Wording that introduces a channel, whatever the channel is called. */
 const CHANNEL_INTRODUCTION =
@@ -9,13 +9,15 @@ const CHANNEL_INTRODUCTION =
 
 /** The nouns from which banks form the names of their apps and portals. */
 const PORTAL_NOUN =
-  /(?:travel|portal|website|\bapp|тр[еэ]вел|путешестви|афиш|шопп?инг|портал|приложени|сайт|банк)[а-я]{0,2}(?= |$)|(?:^| )в \S+ онлайн$/;
+  /(?:travel|portal|rewards|website|\bapp|тр[еэ]вел|путешестви|афиш|шопп?инг|портал|приложени|сайт|банк)(?:[аеиуя]х?)?(?= |$)/;
+
+const ONLINE_BANK = /^(?:в \S+ онлайн|(?:on|at) \S+ com)$/;
 
 /** Whether `phrase` refers to a portal, an app or a payment method. */
 export function hasPurchaseChannel(phrase: Phrase): boolean {
   const text = phrase.join(' ');
-  return [PAYMENT_METHOD, CHANNEL_INTRODUCTION, PORTAL_NOUN].some(pattern =>
-    pattern.test(text),
+  return [PAYMENT_METHOD, CHANNEL_INTRODUCTION, PORTAL_NOUN, ONLINE_BANK].some(
+    pattern => pattern.test(text),
   );
 }
 

@@ -12,6 +12,9 @@ interface CategoryNameParts {
   remarks: Phrase[];
 }
 
+/** Normalisation would turn these into letters. */
+const TRADEMARK_SIGN = /[™℠]/g;
+
 const RATE = /(?:up to |до )?\d+(?:[.,]\d+)? ?(?:%|x\b)|\bcash back\b/g;
 
 /** A cap, a minimum amount or a required plan, up to the end of its clause. */
@@ -29,14 +32,21 @@ const SEPARATOR =
 
 /** Splits `name` by its punctuation and conjunctions, dropping rates and caps. */
 export function splitCategoryName(name: string): CategoryNameParts {
-  const text = normalizeText(name).replace(RATE, '').replace(CONDITION, '$1');
+  const text = normalizeText(name.replace(TRADEMARK_SIGN, ''))
+    .replace(RATE, '')
+    .replace(CONDITION, '$1');
   const exclusions = [...text.matchAll(EXCLUSION)].map(match => match[2]);
-  const includedText = text.replace(EXCLUSION, '$1');
+  const includedText = removeExclusions(text);
   return {
     conjuncts: splitIntoPhrases(includedText.replace(REMARK, ' ')),
     exclusions: splitIntoPhrases(exclusions.join(',')),
     remarks: splitIntoPhrases(includedText.match(REMARK)?.join(',') ?? ''),
   };
+}
+
+/** Removes the "excluding" and "кроме" clauses of normalised `text`. */
+export function removeExclusions(text: string): string {
+  return text.replace(EXCLUSION, '$1');
 }
 
 function splitIntoPhrases(text: string): Phrase[] {

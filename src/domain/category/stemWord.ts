@@ -1,13 +1,29 @@
 const RUSSIAN_INFLECTION = /^(..+?)[аеиоуыэюяйь]+(?:ми|го|му|[хмв])?$/;
 
+/** A vowel that the word's other forms lack: "покупок", "игрушек". */
+const FLEETING_VOWEL = /(?:о|([жчш])е)к$/;
+
+/** Forms whose case is their meaning: "оплата телефоном" is no phone bill. */
+const UNSTEMMED_WORDS = new Set([
+  'интернете',
+  'приложении',
+  'смартфоном',
+  'телефоном',
+  'часами',
+]);
+
 /** Removes the case and number ending of a normalised Russian word. */
 export function stemRussianWord(word: string): string {
-  // The vowel of "-ок" is absent from the other forms: "покупок", "покупки".
-  return RUSSIAN_INFLECTION.exec(word)?.[1] ?? word.replace(/ок$/, 'к');
+  return (
+    RUSSIAN_INFLECTION.exec(word)?.[1] ?? word.replace(FLEETING_VOWEL, '$1к')
+  );
 }
 
 /** Returns one stem for all inflections of a normalised word. */
 export function stemWord(word: string): string {
+  if (UNSTEMMED_WORDS.has(word)) {
+    return word;
+  }
   return word.endsWith('s') ? removeEnglishPlural(word) : stemRussianWord(word);
 }
 

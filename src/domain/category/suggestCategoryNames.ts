@@ -11,6 +11,10 @@ export interface CategoryNameSuggestion {
 
 const MAX_SUGGESTION_COUNT = 8;
 
+const STANDARD_NAMES = new Set(
+  STANDARD_CATEGORIES.flatMap(({name}) => Object.values(name)),
+);
+
 /**
  * Returns one name for each category that `text` begins to spell, best first,
  * or the everyday categories while `text` is empty.
@@ -43,19 +47,23 @@ function listCompletions(prefix: string, language: Language): string[] {
   return [...nameByKeys.values()];
 }
 
+/** Ranks first-word matches first, then standard names, then shorter terms. */
 function findTermsByPrefix(prefix: string): CategoryTerm[] {
   if (prefix === '') {
     return [];
   }
-  const terms = getCategoryTerms().filter(term => term.text.includes(prefix));
-  const leadingMatches = terms.filter(term => term.text.startsWith(prefix));
-  return [
-    ...leadingMatches.filter(term => !term.isKeyword),
-    ...terms.filter(
-      term => !term.isKeyword && term.text.includes(` ${prefix}`),
-    ),
-    ...leadingMatches.filter(term => term.isKeyword),
-  ];
+  const laterWordPrefix = ` ${prefix}`;
+  return getCategoryTerms()
+    .filter(
+      ({text}) => text.startsWith(prefix) || text.includes(laterWordPrefix),
+    )
+    .sort(
+      (a, b) =>
+        Number(b.text.startsWith(prefix)) - Number(a.text.startsWith(prefix)) ||
+        Number(STANDARD_NAMES.has(b.wording)) -
+          Number(STANDARD_NAMES.has(a.wording)) ||
+        a.text.length - b.text.length,
+    );
 }
 
 function capitalizeText(text: string): string {

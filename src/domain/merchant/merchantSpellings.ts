@@ -1,4 +1,5 @@
 import {findExactTerm} from '../category/categoryTerms';
+import {memoizeByName} from '../category/memoizeByName';
 import {stemRussianWord} from '../category/stemWord';
 import {normalizeText, splitIntoWords} from '../text/normalizeText';
 
@@ -15,7 +16,7 @@ export interface WordRun {
  * Returns the forms in which a shop's name is compared: without spaces and
  * punctuation, once without "the" and "and", and once with them.
  */
-export function getSpellingKeys(spelling: string): string[] {
+export const getSpellingKeys = memoizeByName((spelling): readonly string[] => {
   const words = splitIntoWords(spelling.replaceAll('&', ' and '));
   // A name without letters, such as an emoji, is its own key.
   const fullKey = words.join('') || normalizeText(spelling);
@@ -23,7 +24,7 @@ export function getSpellingKeys(spelling: string): string[] {
   return shortKey === '' || shortKey === fullKey
     ? [fullKey]
     : [shortKey, fullKey];
-}
+});
 
 /** Returns the keys that find a shop in running text, also inflected: "в Ленте". */
 export function getMentionKeys(words: readonly string[]): string[] {

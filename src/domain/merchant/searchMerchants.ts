@@ -1,4 +1,5 @@
 import {memoizeByName} from '../category/memoizeByName';
+import {removeExclusions} from '../category/splitCategoryName';
 import type {Localized} from '../text/language';
 import {normalizeText, splitIntoWords} from '../text/normalizeText';
 import {
@@ -35,20 +36,16 @@ interface IndexEntry {
 
 const indexCache = new WeakMap<readonly Merchant[], IndexEntry[]>();
 
-const analyzeSpelling = memoizeByName(spelling => {
-  const words = splitIntoWords(spelling);
-  return {
-    keys: getSpellingKeys(spelling),
-    suffixKeys: words
-      .slice(1)
-      .map((_, index) => words.slice(index + 1).join('')),
-    mentionKeys: getMentionKeys(words),
-  };
+const getSuffixKeys = memoizeByName(spelling => {
+  const laterWords = splitIntoWords(spelling).slice(1);
+  return laterWords.map((_, index) => laterWords.slice(index).join(''));
 });
 
 /** A run inside a bundled shop's longer name is left out: "Uber Eats" is not Uber. */
 const getMentionedKeys = memoizeByName(categoryName => {
-  const runs = listWordRuns(splitIntoWords(categoryName));
+  const runs = listWordRuns(
+    splitIntoWords(removeExclusions(normalizeText(categoryName))),
+  );
   const merchantRuns = runs.filter(isBundledMerchantRun);
   return new Set(
     runs
@@ -114,11 +111,16 @@ export function isMerchantNamedBy(
 ): boolean {
   const mentionedKeys = getMentionedKeys(categoryName);
   return merchant.spellings.some(spelling =>
-    analyzeSpelling(spelling).mentionKeys.some(key => mentionedKeys.has(key)),
+    getMentionKeys(splitIntoWords(spelling)).some(key =>
+      mentionedKeys.has(key),
+    ),
   );
 }
 
-function isExactMatch(entry: IndexEntry, queryKeys: string[]): boolean {
+function isExactMatch(
+  entry: IndexEntry,
+  queryKeys: readonly string[],
+): boolean {
   return queryKeys.some(key => entry.keys.includes(key));
 }
 
@@ -171,10 +173,9 @@ function listKnownMerchants(
 }
 
 function createIndexEntry(merchant: KnownMerchant): IndexEntry {
-  const spellings = merchant.spellings.map(analyzeSpelling);
   return {
     merchant,
-    keys: spellings.flatMap(spelling => spelling.keys),
-    suffixKeys: spellings.flatMap(spelling => spelling.suffixKeys),
+    keys: merchant.spellings.flatMap(getSpellingKeys),
+    suffixKeys: merchant.spellings.flatMap(getSuffixKeys),
   };
 }

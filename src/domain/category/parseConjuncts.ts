@@ -1,0 +1,71 @@
+import {type CategoryTerm, findExactTerm} from './categoryTerms';
+import {findInflectedTerm} from './findInflectedTerm';
+import {hasPurchaseChannel} from './purchaseChannels';
+import type {Phrase} from './splitCategoryName';
+
+export interface Conjunct {
+  phrase: Phrase;
+  term?: CategoryTerm;
+  /** The words that narrow `term`, from their preposition on: "at Costco". */
+  qualifier?: Phrase;
+}
+
+const QUALIFIER_PREPOSITION =
+  /^(?:at|in|on|from|with|by|through|thru|via|using|в|во|на|по|за|с|со|от|из|при|через)$/;
+
+/** Finds the term of each of the `phrases` that one name lists. */
+export function parseConjuncts(phrases: Phrase[]): Conjunct[] {
+  return phrases.map((phrase, index) => {
+    const term =
+      findEllipticalTerm(phrase, phrases[index - 1], phrases[index + 1]) ??
+      findInflectedTerm(phrase);
+    return term ? {phrase, term} : parseQualifiedConjunct(phrase);
+  });
+}
+
+/**
+ * Finds a term that `phrase` forms with a neighbour: a fixed pair ("gas and
+ * electric"), or one with a shared first or last word ("доставка еды и
+ * продуктов", "home and car insurance").
+ */
+function findEllipticalTerm(
+  phrase: Phrase,
+  previous: Phrase = [],
+  next: Phrase = [],
+): CategoryTerm | undefined {
+  return [
+    ...['and', 'и'].flatMap(conjunction => [
+      [...previous, conjunction, ...phrase],
+      [...phrase, conjunction, ...next],
+    ]),
+    [...previous.slice(0, -1), ...phrase],
+    [...phrase, ...next.slice(1)],
+  ]
+    .filter(words => words.length > phrase.length)
+    .map(findExactTerm)
+    .find(Boolean);
+}
+
+/** Reads `phrase` as a term followed by a synonym or by a qualifier. */
+function parseQualifiedConjunct(phrase: Phrase): Conjunct {
+  for (const [index, word] of phrase.entries()) {
+    const term = findInflectedTerm(phrase.slice(0, index));
+    const remainder = phrase.slice(index);
+    if (term && isSynonym(remainder, term)) {
+      return {phrase, term};
+    }
+    if (term && QUALIFIER_PREPOSITION.test(word)) {
+      return {phrase, term, qualifier: remainder};
+    }
+  }
+  return {phrase};
+}
+
+/** Whether `phrase` only repeats `term`: "dining at restaurants", "кафе-бары". */
+function isSynonym(phrase: Phrase, term: CategoryTerm): boolean {
+  return (
+    !term.isKeyword &&
+    findInflectedTerm(phrase)?.keys.join() === term.keys.join() &&
+    !hasPurchaseChannel(phrase)
+  );
+}
