@@ -31,6 +31,7 @@ export interface CategoryIndex extends NameResolver {
   /** This and the following fields leave out base rates. */
   entriesWithCodes: IndexEntry[];
   entriesByKindId: Map<string, IndexEntry[]>;
+  entriesByPartlyCoveredId: Map<string, IndexEntry[]>;
   entriesByWord: Map<string, IndexEntry[]>;
 }
 
@@ -54,6 +55,7 @@ function buildIndex(
     baseRateEntries: [],
     entriesWithCodes: [],
     entriesByKindId: new Map(),
+    entriesByPartlyCoveredId: new Map(),
     entriesByWord: new Map(),
   };
   for (const category of categories) {
@@ -78,6 +80,9 @@ function addEntry(index: CategoryIndex, entry: IndexEntry): void {
     index.entriesWithCodes.push(entry);
   }
   name.kinds.forEach(({id}) => appendEntry(index.entriesByKindId, id, entry));
+  name.partlyCoveredIds.forEach(id =>
+    appendEntry(index.entriesByPartlyCoveredId, id, entry),
+  );
   name.words.forEach(word => appendEntry(index.entriesByWord, word, entry));
 }
 

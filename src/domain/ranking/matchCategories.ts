@@ -13,24 +13,18 @@ export function matchKind(index: CategoryIndex, kind: PurchaseKind): Match[] {
     case 'code':
       return matchCodeOrKey(index, kind);
     case 'merchant':
-      return [
-        ...createMatches(
-          getEntries(index, kind.id),
-          'namesMerchant',
-          kind.mccCode,
-        ),
-        ...matchCodeOrKey(index, kind),
-      ];
+      return matchMerchant(index, kind);
   }
 }
 
 export function matchRelatedKeys(
   index: CategoryIndex,
-  {standardCategory, mccCode}: PurchaseKind,
+  kind: PurchaseKind,
 ): Match[] {
-  return (standardCategory?.relatedCategoryKeys ?? []).flatMap(key =>
-    createMatches(getEntries(index, key), 'relatedCategory', mccCode),
-  );
+  const entries = (kind.standardCategory?.relatedCategoryKeys ?? [])
+    .flatMap(key => getEntries(index, key))
+    .filter(entry => !isRuledOut(kind, entry));
+  return createMatches(entries, 'relatedCategory', kind.mccCode);
 }
 
 /** Returns the categories whose name contains `searchText` as whole words, except merchants' offers. */
@@ -61,32 +55,42 @@ export function matchBaseRates(
   index: CategoryIndex,
   kinds: readonly PurchaseKind[],
 ): Match[] {
-  const [kind] = kinds;
-  const keys = kinds.map(({standardCategory}) => standardCategory?.key);
+  const {mccCode, mccEntry} = kinds[0] ?? {};
   return createMatches(
     index.baseRateEntries.filter(
-      ({name}) => !name.excludedKeys.some(key => keys.includes(key)),
+      entry => !kinds.some(kind => isRuledOut(kind, entry)),
     ),
-    kind?.mccEntry?.isExcludedFromBaseRate
-      ? 'excludedFromBaseRate'
-      : 'baseRate',
-    kind?.mccCode,
+    mccEntry?.isExcludedFromBaseRate ? 'excludedFromBaseRate' : 'baseRate',
+    mccCode,
   );
+}
+
+function matchMerchant(index: CategoryIndex, kind: PurchaseKind): Match[] {
+  const {id, mccCode} = kind;
+  return [
+    ...createMatches(getEntries(index, id), 'namesMerchant', mccCode),
+    ...matchCodeOrKey(index, kind),
+    ...createMatches(
+      index.entriesByPartlyCoveredId.get(id) ?? [],
+      'similarName',
+    ),
+  ];
 }
 
 function matchCodeOrKey(index: CategoryIndex, kind: PurchaseKind): Match[] {
   const {standardCategory, mccCode} = kind;
   const keyEntries = standardCategory
-    ? getEntries(index, standardCategory.key)
+    ? getEntries(index, standardCategory.key).filter(
+        entry => !isRuledOut(kind, entry),
+      )
     : [];
   if (mccCode === null) {
     return createMatches(keyEntries, 'typicalForMerchant');
   }
   const listingEntries = index.entriesWithCodes.filter(
-    ({category, name}) =>
-      includesMccCode(category, mccCode) &&
-      // One merchant's offer does not pay at another with the same code.
-      !(kind.type === 'merchant' && name.isMerchantOffer),
+    entry =>
+      includesMccCode(entry.category, mccCode) &&
+      !(kind.type === 'merchant' && isForOtherMerchants(kind, entry)),
   );
   const isListed = listingEntries.some(
     ({category}) => category.status === 'active',
@@ -98,6 +102,19 @@ function matchCodeOrKey(index: CategoryIndex, kind: PurchaseKind): Match[] {
     ...createMatches(listingEntries, 'listsCode'),
     ...createMatches(fallbackEntries, 'typicalForCode', mccCode),
   ];
+}
+
+function isRuledOut(kind: PurchaseKind, {name}: IndexEntry): boolean {
+  return name.excludedIds.some(
+    id => id === kind.id || id === kind.standardCategory?.key,
+  );
+}
+
+/** Listing a merchant's code does not extend another merchant's offer to it. */
+function isForOtherMerchants({id}: PurchaseKind, {name}: IndexEntry): boolean {
+  return name.isMerchantOffer
+    ? !name.kinds.some(kind => kind.id === id)
+    : name.excludedIds.includes(id);
 }
 
 function getEntries(index: CategoryIndex, kindId: string): IndexEntry[] {

@@ -89,6 +89,10 @@ export function createNameKind(name: string, searchText: string): PurchaseKind {
   };
 }
 
+export function isSavedMerchant(kind: PurchaseKind): boolean {
+  return kind.type === 'merchant' && kind.merchant.savedMerchant !== null;
+}
+
 /** Keeps the first of the `kinds` that share an id. */
 export function removeDuplicateKinds(
   kinds: readonly PurchaseKind[],

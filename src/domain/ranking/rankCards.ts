@@ -1,6 +1,12 @@
+import {searchMerchants} from '../merchant/searchMerchants';
 import {getCategoryIndex, type RankingData} from './categoryIndex';
 import {type Classification, classifyCategories} from './classifyCategories';
-import {createCategoryKinds, type PurchaseKind} from './purchaseKind';
+import {
+  createCategoryKinds,
+  createMerchantKind,
+  isSavedMerchant,
+  type PurchaseKind,
+} from './purchaseKind';
 import {resolveQuery} from './resolveQuery';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -41,8 +47,11 @@ export function rankCards({
     return EMPTY_RANKING;
   }
   const classification = classifyCategories(index, target);
-  const completions =
-    target.completions ?? (classification.isAmbiguous ? target.kinds : []);
+  const completions = target.isTerm
+    ? searchMerchants(query, index.merchants)
+        .map(createMerchantKind)
+        .filter(isSavedMerchant)
+    : (target.completions ?? []);
   return {
     ...classification,
     targets: target.kinds,

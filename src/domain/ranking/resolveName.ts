@@ -2,8 +2,8 @@ import {findExactTerm} from '../category/categoryTerms';
 import {findInflectedTerm} from '../category/findInflectedTerm';
 import {memoizeByName} from '../category/memoizeByName';
 import {parseCategoryName} from '../category/parseCategoryName';
+import {splitCategoryName} from '../category/splitCategoryName';
 import {ALL_PURCHASES_KEY} from '../category/standardCategories';
-import {stemRussianWord} from '../category/stemWord';
 import type {Merchant} from '../merchant/merchant';
 import {
   findMerchant,
@@ -23,13 +23,18 @@ import {
 /** A capitalised word after the first, as in "Аптека Вита". */
 const PROPER_NOUN = /\P{L}\p{Lu}/u;
 
+/** The letters that a word keeps in every case: "Лента", "в Ленте". */
+const UNINFLECTED_PREFIX_LENGTH = 3;
+
 export interface ResolvedName {
   searchText: string;
   words: readonly string[];
   /** The standard categories and merchants covered, or else the name itself. */
   kinds: readonly PurchaseKind[];
-  /** The standard categories that the name rules out: fuel in "All except fuel". */
-  excludedKeys: readonly string[];
+  /** The ids of the kinds that the name rules out: fuel in "All except fuel". */
+  excludedIds: readonly string[];
+  /** The ids of the merchants that it covers only in part: "Gas at Costco". */
+  partlyCoveredIds: readonly string[];
   isBaseRate: boolean;
   /** Whether the name covers particular merchants and nothing else. */
   isMerchantOffer: boolean;
@@ -67,44 +72,63 @@ function resolveName(
   merchants: readonly Merchant[],
 ): ResolvedName {
   const searchText = getSearchText(name);
-  const kinds = listNamedKinds(name, merchants);
+  const {kinds, partlyCoveredIds} = resolveCoverage(name, merchants);
   const isKnown = kinds.length > 0;
   return {
     searchText,
     words: searchText.split(' '),
     kinds: isKnown ? kinds : [createNameKind(name, searchText)],
-    excludedKeys: parseCategoryName(name).excludedKeys,
+    excludedIds: listExcludedIds(name, merchants),
+    partlyCoveredIds,
     isBaseRate: kinds.some(({id}) => id === ALL_PURCHASES_KEY),
     isMerchantOffer: isKnown && kinds.every(({type}) => type === 'merchant'),
-    isFreeText: !isKnown && !PROPER_NOUN.test(name),
+    isFreeText:
+      !isKnown && partlyCoveredIds.length === 0 && !PROPER_NOUN.test(name),
   };
 }
 
-function listNamedKinds(
+function resolveCoverage(
   name: string,
   merchants: readonly Merchant[],
-): PurchaseKind[] {
-  const words = splitIntoWords(name);
+): Pick<ResolvedName, 'kinds' | 'partlyCoveredIds'> {
   const categoryKinds = createCategoryKinds(parseCategoryName(name).keys);
-  if (findExactTerm(words)) {
-    return categoryKinds;
+  if (findExactTerm(splitIntoWords(name))) {
+    return {kinds: categoryKinds, partlyCoveredIds: []};
   }
   const merchant = findMerchant(name, merchants);
   if (merchant) {
-    return [createMerchantKind(merchant)];
+    return {kinds: [createMerchantKind(merchant)], partlyCoveredIds: []};
   }
-  const namedMerchants = words
-    .flatMap(word => searchMerchants(stemRussianWord(word), merchants))
-    .filter(candidate => isMerchantNamedBy(candidate, name));
+  const namedMerchants = listNamedMerchants(name, merchants);
+  const merchantKinds = namedMerchants.map(createMerchantKind);
   return isNarrowerThan(name, namedMerchants)
-    ? categoryKinds
-    : removeDuplicateKinds([
-        ...categoryKinds,
-        ...namedMerchants.map(createMerchantKind),
-      ]);
+    ? {kinds: categoryKinds, partlyCoveredIds: merchantKinds.map(({id}) => id)}
+    : {kinds: [...categoryKinds, ...merchantKinds], partlyCoveredIds: []};
 }
 
-/** Whether `name` covers only some purchases at `merchants`: "Gas at Costco", "Ашан онлайн". */
+function listExcludedIds(
+  name: string,
+  merchants: readonly Merchant[],
+): string[] {
+  const merchantIds = splitCategoryName(name)
+    .exclusions.flatMap(words => listNamedMerchants(words.join(' '), merchants))
+    .map(merchant => createMerchantKind(merchant).id);
+  return [...parseCategoryName(name).excludedKeys, ...merchantIds];
+}
+
+function listNamedMerchants(
+  text: string,
+  merchants: readonly Merchant[],
+): KnownMerchant[] {
+  const candidates = splitIntoWords(text).flatMap(word =>
+    searchMerchants(word.slice(0, UNINFLECTED_PREFIX_LENGTH), merchants),
+  );
+  return [...new Set(candidates)].filter(candidate =>
+    isMerchantNamedBy(candidate, text),
+  );
+}
+
+/** Whether `name` covers only some purchases at `merchants`, by channel or by category. */
 function isNarrowerThan(
   name: string,
   merchants: readonly KnownMerchant[],

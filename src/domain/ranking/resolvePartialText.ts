@@ -5,6 +5,7 @@ import type {CategoryIndex} from './categoryIndex';
 import {
   createCategoryKinds,
   createMerchantKind,
+  isSavedMerchant,
   type PurchaseKind,
   removeDuplicateKinds,
   type Target,
@@ -39,15 +40,17 @@ export function resolvePartialText(
     return {kinds: termKinds, isTerm, nameText: searchText};
   }
 
-  const prefixKinds = [
-    ...nameKinds,
-    ...createCategoryKinds([...keys]),
-    ...merchantKinds,
-  ];
+  const categoryKinds = [...nameKinds, ...createCategoryKinds([...keys])];
+  const prefixKinds = [...categoryKinds, ...merchantKinds];
+  // What the user named is a likelier meaning than any bundled merchant.
   const kinds =
     savedKinds.length > 0
       ? addOtherKinds(savedKinds, [...termKinds, ...nameKinds])
-      : selectLikelyKinds(index, searchText, prefixKinds);
+      : selectLikelyKinds(
+          index,
+          searchText,
+          nameKinds.length > 0 ? categoryKinds : prefixKinds,
+        );
   return {
     kinds: removeEquivalentKinds(index, kinds),
     completions: removeDuplicateKinds([...kinds, ...prefixKinds]),
@@ -129,8 +132,4 @@ function hasCategory(
   return (
     entriesByKindId.has(id) || entriesByKindId.has(standardCategory?.key ?? id)
   );
-}
-
-function isSavedMerchant(kind: PurchaseKind): boolean {
-  return kind.type === 'merchant' && kind.merchant.savedMerchant !== null;
 }

@@ -46,7 +46,12 @@ function resolveExactText(
   }
   const name = index.nameBySearchText.get(searchText);
   if (name) {
-    return {kinds: name.kinds, nameText: searchText};
+    const {kinds} = name;
+    return {
+      kinds,
+      nameText: searchText,
+      completions: kinds.length > 1 ? kinds : [],
+    };
   }
   const merchant = findMerchant(searchText, index.merchants);
   return merchant ? {kinds: [createMerchantKind(merchant)]} : null;

@@ -3,7 +3,7 @@ import type {CashbackCategory} from '../category/category';
 import {addMonths, type MonthKey} from '../month/month';
 
 /** A card with monthly categories this many months back is expected to get new ones. */
-const RECENT_MONTH_OFFSETS = [-1, -2, -3];
+const RECENT_MONTH_COUNT = 3;
 
 export interface RoutineData {
   cards: readonly Card[];
@@ -16,18 +16,18 @@ export function listCardsNeedingMonth({
   categoriesByMonth,
   month,
 }: RoutineData & {month: MonthKey}): Card[] {
-  function getCategories(monthOffset: number) {
-    return categoriesByMonth.get(addMonths(month, monthOffset)) ?? [];
-  }
-
+  const [categories = [], ...recentCategories] = Array.from(
+    {length: RECENT_MONTH_COUNT + 1},
+    (_, monthCount) =>
+      categoriesByMonth.get(addMonths(month, -monthCount)) ?? [],
+  );
+  const [previousCategories = []] = recentCategories;
   const rotatingCardIds = collectCardIds(
-    RECENT_MONTH_OFFSETS.flatMap(getCategories).filter(isOutsideSeries),
+    recentCategories.flat().filter(isOutsideSeries),
   );
-  const enteredCardIds = collectCardIds(
-    getCategories(0).filter(isOutsideSeries),
-  );
+  const enteredCardIds = collectCardIds(categories.filter(isOutsideSeries));
   const endedCardIds = collectCardIds(
-    excludeSharedSeries(getCategories(-1), getCategories(0)),
+    excludeSharedSeries(previousCategories, categories),
   );
   const updatedCardIds = collectUpdatedCardIds(categoriesByMonth, month);
 
