@@ -59,9 +59,7 @@ function parseCompoundName(name: string): ParsedCategoryName {
 
   const canBeBaseRate =
     !isPortalLimited && unknownRemarks.length === 0 && conjuncts.length === 1;
-  const excludedKeys = exclusions.flatMap(
-    phrase => findInflectedTerm(phrase)?.keys ?? [],
-  );
+  const excludedKeys = listExcludedKeys(exclusions, conjuncts);
   const keys = listCoveredKeys(conjuncts).filter(key =>
     key === ALL_PURCHASES_KEY ? canBeBaseRate : !excludedKeys.includes(key),
   );
@@ -98,6 +96,19 @@ function isShopLimited(conjuncts: Conjunct[], remarks: Phrase[]): boolean {
         !findBundledMerchant(phrase.join(' ')),
     )
   );
+}
+
+/** A category that is named outright stays: "Restaurants, excluding bars". */
+function listExcludedKeys(
+  exclusions: Phrase[],
+  conjuncts: Conjunct[],
+): string[] {
+  const namedKeys = conjuncts.flatMap(({term}) =>
+    term?.keys.length === 1 ? term.keys : [],
+  );
+  return exclusions
+    .flatMap(phrase => findInflectedTerm(phrase)?.keys ?? [])
+    .filter(key => !namedKeys.includes(key));
 }
 
 function listCoveredKeys(conjuncts: Conjunct[]): string[] {

@@ -9,7 +9,7 @@ const CHANNEL_INTRODUCTION =
 
 /** The nouns from which banks form the names of their apps and portals. */
 const PORTAL_NOUN =
-  /(?:travel|portal|rewards|website|\bapp|тр[еэ]вел|путешестви|афиш|шопп?инг|портал|приложени|сайт|банк)(?:[аеиуя]х?)?(?= |$)/;
+  /(?:travel|portal|rewards center|website|\bapp|тр[еэ]вел|путешестви|афиш|шопп?инг|портал|приложени|сайт|банк)(?:[аеиуя]х?)?(?= |$)/;
 
 const ONLINE_BANK = /^(?:в \S+ онлайн|(?:on|at) \S+ com)$/;
 

@@ -136,6 +136,12 @@ describe('resolveCategoryKeys', () => {
     expect(resolveCategoryKeys(name)).toEqual([]);
   });
 
+  it('keeps a category of which only a part is excluded', () => {
+    expect(resolveCategoryKeys('Restaurants, excluding bars')).toEqual([
+      'restaurants',
+    ]);
+  });
+
   it('keeps a category that is listed beside a shop', () => {
     expect(resolveCategoryKeys('Gas stations and Target')).toEqual(['fuel']);
   });

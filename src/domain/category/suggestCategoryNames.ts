@@ -47,7 +47,10 @@ function listCompletions(prefix: string, language: Language): string[] {
   return [...nameByKeys.values()];
 }
 
-/** Ranks first-word matches first, then standard names, then shorter terms. */
+/**
+ * Ranks names before keywords, then prefers a first-word match, a standard
+ * name and a shorter term.
+ */
 function findTermsByPrefix(prefix: string): CategoryTerm[] {
   if (prefix === '') {
     return [];
@@ -59,6 +62,7 @@ function findTermsByPrefix(prefix: string): CategoryTerm[] {
     )
     .sort(
       (a, b) =>
+        Number(a.isKeyword) - Number(b.isKeyword) ||
         Number(b.text.startsWith(prefix)) - Number(a.text.startsWith(prefix)) ||
         Number(STANDARD_NAMES.has(b.wording)) -
           Number(STANDARD_NAMES.has(a.wording)) ||
