@@ -1,0 +1,105 @@
+import {uniteBoxes} from '../geometry/box';
+import {type Chain, linkIntoChains} from '../geometry/neighbors';
+import {extractName} from '../text/extractName';
+import {isKnownName} from '../text/knownNames';
+import {isBareRate, parseLine} from '../text/parseLine';
+import {NAME_SCORES, scoreName} from '../text/scoreName';
+import {
+  isIncomplete,
+  joinWrappedText,
+  startsInLowerCase,
+} from '../text/wrapping';
+import {
+  getFontSizeRatio,
+  isAligned,
+  isStacked,
+  type TextBlock,
+} from './textBlock';
+
+export interface Paragraph extends TextBlock {
+  /** A rate alone, a rate with its name, or text without a rate. */
+  kind: 'rate' | 'offer' | 'text';
+  name: string;
+  nameScore: number;
+}
+
+const MAX_LINE_GAP_EM = 0.95;
+/** The least font size ratio of two lines, by how strongly their wording links them. */
+const MIN_FONT_SIZE_RATIOS = {certain: 0.75, likely: 0.87, possible: 0.93};
+
+/** Joins the `phrases` of each wrapped name or sentence. */
+export function buildParagraphs(phrases: readonly TextBlock[]): Paragraph[] {
+  return linkIntoChains(phrases.map(classifyBlock), isContinuation).map(
+    joinLines,
+  );
+}
+
+function classifyBlock(block: TextBlock): Paragraph {
+  const offers = parseLine(block.text);
+  const name = offers[0]?.name ?? extractName(block.text);
+  const rateKind = isBareRate(offers) ? 'rate' : 'offer';
+  const kind = offers.length > 0 ? rateKind : 'text';
+  return {...block, kind, name, nameScore: scoreName(name)};
+}
+
+function joinLines(lines: Chain<Paragraph>): Paragraph {
+  if (lines.length === 1) {
+    return lines[0];
+  }
+  return classifyBlock({
+    ...lines[0],
+    ...uniteBoxes(lines),
+    text: lines.map(line => line.text).reduce(joinWrappedText),
+  });
+}
+
+function isContinuation(
+  line: Paragraph,
+  next: Paragraph,
+  neighbors: readonly Paragraph[],
+): boolean {
+  if (!isStacked(line, next, MAX_LINE_GAP_EM)) {
+    return false;
+  }
+  const fontSizeRatio = getFontSizeRatio(line, next);
+  if (isIncomplete(line.text)) {
+    return (
+      next.kind === 'rate' || fontSizeRatio >= MIN_FONT_SIZE_RATIOS.certain
+    );
+  }
+  const hasTwoRates = line.kind !== 'text' && next.kind !== 'text';
+  if (hasTwoRates || line.kind === 'rate' || next.kind === 'rate') {
+    return false;
+  }
+  if (line.name !== '' && isKnownName(`${line.name} ${next.text}`)) {
+    return fontSizeRatio >= MIN_FONT_SIZE_RATIOS.certain;
+  }
+  if (startsInLowerCase(next.text)) {
+    return fontSizeRatio >= MIN_FONT_SIZE_RATIOS.likely;
+  }
+  return (
+    fontSizeRatio >= MIN_FONT_SIZE_RATIOS.possible &&
+    Math.min(line.nameScore, next.nameScore) >= NAME_SCORES.plausible &&
+    !line.text.endsWith('%') &&
+    !hasRoomForNextWord(line, next, neighbors)
+  );
+}
+
+/** Whether a longer line of the same column shows that the first word of `next` would have fitted on `line`. */
+function hasRoomForNextWord(
+  line: Paragraph,
+  next: Paragraph,
+  neighbors: readonly Paragraph[],
+): boolean {
+  const [word = ''] = next.text.split(' ', 1);
+  const wordWidth = (next.width * word.length) / next.text.length;
+  const requiredWidth = line.width + wordWidth + 2 * line.fontSize;
+  return neighbors.some(
+    other =>
+      other.width >= requiredWidth &&
+      other.kind === line.kind &&
+      other.nameScore >= NAME_SCORES.plausible &&
+      getFontSizeRatio(line, other) >= MIN_FONT_SIZE_RATIOS.likely &&
+      isAligned(line, other),
+  );
+}

@@ -1,0 +1,91 @@
+import {isPortalLimitedName} from '../category/isPortalLimitedName';
+import type {ImportCandidate} from './importCandidate';
+import {mergeImportCandidates} from './mergeImportCandidates';
+import {cleanName} from './text/cleanName';
+import {correctLookalikes} from './text/correctLookalikes';
+import {MAX_SENTENCE_LENGTH} from './text/extractName';
+import {joinWrappedLines} from './text/joinWrappedLines';
+import {nameBareRates} from './text/nameBareRates';
+import {type Offer, parseLine} from './text/parseLine';
+import {NAME_SCORES, scoreName} from './text/scoreName';
+import {removeStatusBarLines} from './text/statusBar';
+import {startsInLowerCase} from './text/wrapping';
+
+const MAX_NAME_LENGTH = 40;
+/** A symbol inside a word shows that the word was misread. */
+const GARBLED_WORD = /\p{L}[№$@#\\|{}[\]<>=_~^]+\p{L}/u;
+
+/**
+ * Returns the rows of a bank's screen, given the lines of `groupWordsIntoLines`
+ * or plain recognised text. Only cashback rows are selected.
+ */
+export function parseScreenshotLines(
+  lines: readonly string[],
+): ImportCandidate[] {
+  const contentLines = removeStatusBarLines(
+    lines.map(normalizeLine).filter(line => line !== ''),
+  );
+  const parsedLines = joinWrappedLines(contentLines).map(text => ({
+    text,
+    offers: parseLine(text),
+  }));
+  return mergeImportCandidates(
+    nameBareRates(parsedLines).map(({text, offers}) =>
+      offers.length > 0 ? offers.flatMap(convertOffer) : convertOtherText(text),
+    ),
+  );
+}
+
+function normalizeLine(line: string): string {
+  return correctLookalikes(
+    line
+      .normalize()
+      .replace(/\p{Cf}/gu, '')
+      .replace(/\s+/g, ' ')
+      .trim(),
+  );
+}
+
+function convertOffer({name, rate, isCashback}: Offer): ImportCandidate[] {
+  if (!/\p{L}/u.test(name)) {
+    return [];
+  }
+  const isName = scoreName(name) > NAME_SCORES.none && !GARBLED_WORD.test(name);
+  const portalCondition = isPortalLimitedName(name) ? 'portal' : null;
+  return [
+    {
+      name: formatName(name),
+      percent: rate.percent,
+      selected: isCashback && isName && rate.percent !== null,
+      condition: rate.isUpperLimit ? 'upTo' : portalCondition,
+      isRounded: rate.isRounded,
+    },
+  ];
+}
+
+function convertOtherText(text: string): ImportCandidate[] {
+  const name = cleanName(text.slice(0, MAX_SENTENCE_LENGTH));
+  if (!/\p{L}\S\p{L}/u.test(name)) {
+    return [];
+  }
+  return [
+    {
+      name: formatName(name),
+      percent: null,
+      selected: false,
+      condition: isPortalLimitedName(name) ? 'portal' : null,
+      isRounded: false,
+    },
+  ];
+}
+
+/** Capitalises a name taken from inside a sentence, and truncates it at a whole character. */
+function formatName(name: string): string {
+  const capitalizedName = startsInLowerCase(name)
+    ? name.charAt(0).toUpperCase() + name.slice(1)
+    : name;
+  return capitalizedName
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim();
+}

@@ -1,0 +1,51 @@
+import {isKnownName} from './knownNames';
+import {compileWords, CONNECTIVE} from './vocabulary';
+
+const EDGE_PUNCTUATION = /^[^\p{L}\p{N}«"“]+|[^\p{L}\p{N}+)»"”]+$/gu;
+const ENCLOSED_TEXT = /^[«"“]([^«»"“”]*)[»"”]?$|^([^«"“(]*)[»"”)]$/;
+const CONNECTIVE_WORD = compileWords(`^(?:${CONNECTIVE}|up)$`);
+
+/** Removes the characters that icons are read as, and the punctuation and quotes around `text`. */
+export function cleanName(text: string): string {
+  const tokens = text.split(' ');
+  const firstIndex = tokens.findIndex(
+    (token, index) => !isLeadingIcon(token, tokens[index + 1] ?? ''),
+  );
+  const nameTokens = firstIndex < 0 ? [] : tokens.slice(firstIndex);
+  while (endsWithIcon(nameTokens)) {
+    nameTokens.pop();
+  }
+  return nameTokens
+    .join(' ')
+    .replace(EDGE_PUNCTUATION, '')
+    .replace(ENCLOSED_TEXT, '$1$2')
+    .trim();
+}
+
+function isLeadingIcon(token: string, nextToken: string): boolean {
+  const characterCount = countAlphanumerics(token);
+  if (characterCount === 0 || characterCount > 2) {
+    return characterCount === 0;
+  }
+  const isWord =
+    /^[«"“]?\p{Lu}[&/]?[\p{L}\d][»"”]?$/u.test(token) ||
+    (CONNECTIVE_WORD.test(token) && /^\p{Lu}/u.test(token));
+  // A capital letter marks where the name starts.
+  return !isWord && !/^[\p{Ll}\d$]/u.test(nextToken);
+}
+
+function endsWithIcon(tokens: readonly string[]): boolean {
+  const token = tokens.at(-1);
+  if (token === undefined) {
+    return false;
+  }
+  const characterCount = countAlphanumerics(token);
+  return (
+    characterCount === 0 ||
+    (characterCount === 1 && !isKnownName(tokens.join(' ')))
+  );
+}
+
+export function countAlphanumerics(text: string): number {
+  return text.match(/[\p{L}\p{N}]/gu)?.length ?? 0;
+}

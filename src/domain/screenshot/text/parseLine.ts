@@ -1,0 +1,91 @@
+import {extractName} from './extractName';
+import {findRates, type Rate} from './findRates';
+import {NAME_SCORES, scoreName} from './scoreName';
+import {splitNameList} from './splitNameList';
+import {compileWords, OTHER_PERCENTAGE} from './vocabulary';
+
+/** A rate and the name that it applies to. */
+export interface Offer {
+  /** Empty when the line holds nothing but the rate. */
+  name: string;
+  rate: Rate;
+  /** False for a discount, an interest rate and the like. */
+  isCashback: boolean;
+}
+
+/** Separates the name, rate and subtitles of one row. */
+export const CELL_SEPARATOR = ' · ';
+
+const CELL_BOUNDARY = / [·•|] /;
+const OTHER_PERCENTAGE_WORD = compileWords(OTHER_PERCENTAGE);
+const OTHER_PERCENTAGE_CAPTION = compileWords(
+  `^(?:на )?(?:${OTHER_PERCENTAGE}|off)`,
+);
+
+/** Returns the offers of one line: none without a rate, several for a list. */
+export function parseLine(line: string): Offer[] {
+  const cells = line.split(CELL_BOUNDARY).map(text => ({
+    text,
+    offers: parseCell(text),
+  }));
+  const [first, ...others] = cells.flatMap(cell => cell.offers);
+  if (!first) {
+    return [];
+  }
+  const captions = cells
+    .filter(cell => cell.offers.length === 0)
+    .map(cell => cell.text);
+  const isTitleFirst = cells[0]?.offers.length === 0;
+  const title = captions.find(text => extractName(text) !== '') ?? '';
+  const offer =
+    isTitleFirst || first.name === '' ? applyTitle(first, title) : first;
+  const hasOtherCaption = captions.some(text =>
+    OTHER_PERCENTAGE_CAPTION.test(text),
+  );
+  return [
+    {...offer, isCashback: offer.isCashback && !hasOtherCaption},
+    ...others.filter(({name}) => scoreName(name) >= NAME_SCORES.plausible),
+  ];
+}
+
+/** Whether `offers`, the result of `parseLine`, is a rate whose name is elsewhere. */
+export function isBareRate(offers: readonly Offer[]): boolean {
+  return offers.length === 1 && offers[0]?.name === '';
+}
+
+/** Names `offer` after `title`, unless its own name is the better one. */
+export function applyTitle(offer: Offer, title: string): Offer {
+  return {
+    ...offer,
+    name: chooseName(extractName(title), offer.name),
+    isCashback: offer.isCashback && !OTHER_PERCENTAGE_WORD.test(title),
+  };
+}
+
+function parseCell(text: string): Offer[] {
+  const rates = findRates(text);
+  if (rates.length === 0) {
+    return [];
+  }
+  // Fragment `index` precedes rate `index`; the last one follows the last rate.
+  const fragments = [0, ...rates.map(rate => rate.end)].map((start, index) =>
+    text.slice(start, rates[index]?.start),
+  );
+  const names = fragments.map(extractName);
+  const firstName = names[0] ?? '';
+  const isNameFirst =
+    firstName !== '' && chooseName(firstName, names.at(-1) ?? '') === firstName;
+  const isCashback = !OTHER_PERCENTAGE_WORD.test(text);
+  return rates.flatMap((rate, rateIndex) => {
+    const index = isNameFirst ? rateIndex : rateIndex + 1;
+    return splitNameList(names[index] ?? '', fragments[index] ?? '').map(
+      name => ({name, rate, isCashback: isCashback && !rate.isNegative}),
+    );
+  });
+}
+
+function chooseName(preferredName: string, otherName: string): string {
+  return preferredName === '' || scoreName(otherName) > scoreName(preferredName)
+    ? otherName
+    : preferredName;
+}

@@ -1,0 +1,24 @@
+import {isKnownName} from './knownNames';
+import {compileWords, CONTROL, HEADING, SUBTITLE_START} from './vocabulary';
+
+export const NAME_SCORES = {none: 0, doubtful: 0.4, plausible: 1, known: 1.3};
+
+const NOT_A_NAME = compileWords(`${HEADING}|^(?:${CONTROL})$`);
+const SUBTITLE = compileWords(`^(?:${SUBTITLE_START})|(?:only|left)$`);
+const AMOUNT_OR_DATE = /[$€£] ?\d|\d ?(?:₽|руб)|\d[ ,]000|\d[:/]\d\d/;
+
+/** Rates how much `name`, a result of `extractName`, reads like a category or a merchant. */
+export function scoreName(name: string): number {
+  if (!/\p{L}/u.test(name)) {
+    return NAME_SCORES.none;
+  }
+  if (isKnownName(name)) {
+    return NAME_SCORES.known;
+  }
+  if (NOT_A_NAME.test(name) || AMOUNT_OR_DATE.test(name)) {
+    return NAME_SCORES.none;
+  }
+  return name.length < 3 || SUBTITLE.test(name)
+    ? NAME_SCORES.doubtful
+    : NAME_SCORES.plausible;
+}

@@ -1,0 +1,73 @@
+/**
+ * The wording that bank screens put around category names. A pattern is a list
+ * of alternatives separated by "|", in which "…" stands for any word ending.
+ */
+
+export const MONTHS = [
+  'january|jan|январ[ьяе]',
+  'february|feb|феврал[ьяе]',
+  'march|mar|март[ае]?',
+  'april|апрел[ьяе]|apr(?= \\d{1,2}(?![\\d.%]))',
+  'may(?! [a-z]{2})|may(?= (?:cat|cash|off|rew|bon))|ма[йяе]',
+  'june|jun|июн[ьяе]',
+  'july|jul|июл[ьяе]',
+  'august|aug|август[ае]?',
+  'september|sept?|сентябр[ьяе]',
+  'october|oct|октябр[ьяе]',
+  'november|nov|ноябр[ьяе]',
+  'december|dec|декабр[ьяе]',
+];
+const MONTH = MONTHS.join('|');
+
+/** What a rate is paid in. */
+export const REWARD =
+  'cash ?back|bonus|rewards?|points|statement credit|к[еэ]ш-?б[еэ]к…|бонус…|балл(?:ы|ов|ами)|милями|рублями';
+
+/** What leads up to a rate in a sentence. */
+export const LEAD_IN =
+  "you(?:['’](?:ll|re))?|earn…|get|receive|enjoy|activate to|(?:an )?(?:extra|additional)(?=$| cash)|unlimited|получ[аи]…|верн[её]м|начисл…|повышенный|ваш(?= к[еэ]ш)";
+
+/** What is bought, when no category is named. */
+export const PURCHASE =
+  '(?:(?:your|an?|each|every|eligible|qualifying|first|next|single) )*(?:purchases?|orders?)|(?:(?:перв|кажд|следующ|повторн)… )?(?:покупк[иу]|заказы?|оплату)';
+
+/** The start of a cap, period or condition that follows a name. */
+export const TERMS = [
+  '(?:(?:on|for) )?up to|on (?:the|your) first|when|until|after|including|excluding|with activation',
+  '(?:this|each|every|next|per) (?:month|quarter|year)',
+  `(?:now )?(?:through|thru|from|in|for|в|на|за) (?:${MONTH})`,
+  '(?:до|от|с|по|through|thru) \\d+|при|кроме|если|в (?:этом )?месяце?',
+].join('|');
+
+/** The first word of a subtitle. */
+export const SUBTITLE_START =
+  'ends?|expires?|valid|limit|max…|min|spend|[ei][nx]clud…|only|then|with|для|с|со|от|по|не|без|только|максимум|лимит…|действ…|остал…|обычно|вместо|[mм][cс]{2}';
+
+/** Found in headings and banners, but not in the name of a category. */
+export const HEADING = [
+  'categor…|calendar|choose|offers?|deals|partners?|refer|invite|quarter|earned',
+  'категори…|выбер…|выгод[аы]|предложени…|акции|партн[её]р…|пригла[сш]…',
+  REWARD,
+  MONTH,
+].join('|');
+
+/** The whole text of a button, tag or tab. */
+export const CONTROL =
+  'activated?(?: now)?|active|add(?:ed)?(?: to card)?|select(?:ed)?|new|save|done|continue|confirm|(?:learn )?more|details|(?:see|view) all|выбра…|подключ…|активир…|подтвердить|сохранить|продолжить|готово|подробнее|нов(?:ое|инка)|ещ[её]|все|главная';
+
+/** Marks a percentage as something other than cashback. */
+export const OTHER_PERCENTAGE = [
+  '(?<=% ?)off|discounts?|sale|save(?= (?:up to )?\\d)|скидк…|распродаж…',
+  'ap[ry](?! \\d{1,2}(?![\\d.%]))|interest|savings|deposits?|loans?|mortgage|fees?|годовых|вклад…|ставк[аеи]|остаток|накопительн…|кредит[аыу]?|ипотек…|рассрочк…|комисси…|ндс',
+  'used|completed?|progress|использовано|потрачено|выполнено|battery|заряда?|батаре[яи]',
+].join('|');
+
+/** Never ends a name, so the name continues on the next line. */
+export const CONNECTIVE =
+  'and|or|at|on|in|for|of|to|the|through|via|и|или|в|во|на|за|для|до|от|по|с|у|через|в категории';
+
+/** Compiles `pattern` to match whole words in any case. */
+export function compileWords(pattern: string): RegExp {
+  const source = pattern.replaceAll('…', '[a-zа-яё]*');
+  return new RegExp(`(?<![a-zа-яё])(?:${source})(?![a-zа-яё])`, 'i');
+}

@@ -1,0 +1,19 @@
+import {compileWords, CONNECTIVE} from './vocabulary';
+
+const TRAILING_CONNECTIVE = compileWords(`(?<!-)(?:${CONNECTIVE})$`);
+const OPEN_PUNCTUATION = /(?:\p{L}[,-]| &|«[^«»]*)$/u;
+
+/** Whether `text` breaks off in the middle of a name or a sentence. */
+export function isIncomplete(text: string): boolean {
+  return TRAILING_CONNECTIVE.test(text) || OPEN_PUNCTUATION.test(text);
+}
+
+/** Whether the first word of `text` is in lower case, as "eBay" is not. */
+export function startsInLowerCase(text: string): boolean {
+  return /^(?:\p{Ll}+(?!\p{L})|& )/u.test(text);
+}
+
+/** Joins two lines of one text. A line that ends in a hyphen was broken inside a word. */
+export function joinWrappedText(text: string, nextText: string): string {
+  return /\p{L}-$/u.test(text) ? text + nextText : `${text} ${nextText}`;
+}

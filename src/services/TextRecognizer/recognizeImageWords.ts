@@ -1,0 +1,47 @@
+import {mergeReadings} from '@domain/screenshot/recognition/mergeReadings';
+import {planPagePasses} from '@domain/screenshot/recognition/planPagePasses';
+import {
+  mapWordsToImage,
+  type RecognitionPass,
+} from '@domain/screenshot/recognition/recognitionPass';
+import type {Word} from '@domain/screenshot/recognition/word';
+import type {WordRecognizer} from './WordRecognizer';
+
+const MAX_IMAGE_BYTE_COUNT = 20 * 1024 * 1024;
+
+/**
+ * Resolves the best reading of each word of an image. Passes run one at a time,
+ * which bounds memory and lets `signal` take effect between them.
+ */
+export async function recognizeImageWords(
+  recognizer: WordRecognizer,
+  uri: string,
+  signal?: AbortSignal,
+): Promise<Word[]> {
+  const image = await recognizer.getImageInfo(uri);
+  if (image.byteCount > MAX_IMAGE_BYTE_COUNT) {
+    throw new Error(
+      `Image size of ${image.byteCount} bytes exceeds ${MAX_IMAGE_BYTE_COUNT}.`,
+    );
+  }
+
+  const readings: Word[] = [];
+  async function runPasses(passes: readonly RecognitionPass[]): Promise<void> {
+    for (const pass of passes) {
+      throwIfAborted(signal);
+      const words = await recognizer.recognizeWords(uri, pass);
+      readings.push(...mapWordsToImage(words, pass, image));
+    }
+  }
+
+  await runPasses(planPagePasses(image));
+  throwIfAborted(signal);
+  return mergeReadings(readings);
+}
+
+/** React Native's AbortSignal has no `throwIfAborted` method. */
+function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new Error('Recognition was aborted.');
+  }
+}
