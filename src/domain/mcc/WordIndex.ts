@@ -37,14 +37,14 @@ export class WordIndex {
   scoreDocuments(queryWord: string): Uint16Array {
     const queryStem = stemWord(queryWord);
     const scores = new Uint16Array(this.documentCount);
-    for (const candidate of this.listWordsWithSameInitial(queryWord)) {
+    this.listWordsWithSameInitial(queryWord).forEach(candidate => {
       candidate.stem ??= stemWord(candidate.word);
       if (candidate.stem === queryStem) {
         raiseScores(scores, candidate, WHOLE_WORD_FACTOR);
       } else if (candidate.word.startsWith(queryWord)) {
         raiseScores(scores, candidate, 1);
       }
-    }
+    });
     return scores;
   }
 
@@ -67,9 +67,9 @@ function raiseScores(
   {postings}: IndexedWord,
   factor: number,
 ): void {
-  for (const {documentIndex, weight} of postings) {
+  postings.forEach(({documentIndex, weight}) => {
     if (weight * factor > (scores[documentIndex] ?? 0)) {
       scores[documentIndex] = weight * factor;
     }
-  }
+  });
 }

@@ -42,12 +42,12 @@ export function scoreMccEntries(queryWord: string): Uint16Array {
     if (!categoryScore) {
       return;
     }
-    for (const entryIndex of entryIndexes) {
+    entryIndexes.forEach(entryIndex => {
       const score = (textScores[entryIndex] ?? 0) + categoryScore;
       if (score > (scores[entryIndex] ?? 0)) {
         scores[entryIndex] = score;
       }
-    }
+    });
   });
   return scores;
 }
