@@ -7,6 +7,7 @@ import {EMPTY_USER_DATA, type UserData} from '@domain/userData/userData';
 import {ValidationError} from '@domain/userData/ValidationError';
 import type {Services} from '@services/Services';
 import {parseStoredRecord, parseStoredRecords} from './parseStoredValue';
+import {serializeRecords} from './serializeRecords';
 import {getCorruptKey, isCorruptKey, STORAGE_KEYS} from './storageKeys';
 
 const COLLECTIONS = ['cards', 'categories', 'merchants'] as const;
@@ -64,7 +65,7 @@ export class Repository {
     const changedTexts: Texts = {};
     for (const name of COLLECTIONS) {
       if (data[name] !== stored.data[name]) {
-        changedTexts[name] = JSON.stringify(data[name]);
+        changedTexts[name] = serializeRecords(data[name]);
       }
     }
     assertWithinStorageLimit(stored.texts, changedTexts);
@@ -76,7 +77,7 @@ export class Repository {
     return this.writeTexts({settings: JSON.stringify(settings)});
   }
 
-  /** Replaces each corrupt value with what could be read of it, and `settings`. */
+  /** Replaces each corrupt value with its valid records, or with `settings`. */
   async repairCorruptValues(settings: Settings): Promise<void> {
     const {data, corruptNames} = this.getStored();
     const values = {...data, settings};
@@ -103,7 +104,7 @@ export class Repository {
     this.stored = {data: EMPTY_USER_DATA, texts: {}, corruptNames: []};
   }
 
-  /** Guards every write: values that could not be read must not be overwritten. */
+  /** Guards every save: values that could not be read must not be overwritten. */
   private getStored(): StoredState {
     if (!this.stored) {
       throw new Error('The stored values have not been loaded.');
@@ -128,13 +129,14 @@ export class Repository {
     for (const name of VALUE_NAMES) {
       const key = STORAGE_KEYS[name];
       const text = texts[name];
+      const previousText = stored.texts[name];
       if (text === undefined) {
         continue;
       }
       valuesByKey[key] = text;
-      if (stored.corruptNames.includes(name)) {
+      if (previousText !== undefined && stored.corruptNames.includes(name)) {
         const corruptKey = getCorruptKey(key, this.services.clock.getNow());
-        valuesByKey[corruptKey] = stored.texts[name] ?? '';
+        valuesByKey[corruptKey] = previousText;
       }
     }
 

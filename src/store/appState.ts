@@ -70,7 +70,7 @@ export interface StorageActions {
   /** Never rejects. Sets the unreadable text aside, so that later launches do not report it. */
   dismissCorruptDataNotice: () => Promise<void>;
   updateSettings: (update: SettingsUpdate) => Promise<void>;
-  /** Returns the app to a fresh install, settings included. */
+  /** Returns the app to a fresh install, settings included. Also works after a failed load. */
   deleteAllData: () => Promise<void>;
 }
 

@@ -98,6 +98,16 @@ describe('when a read rejects', () => {
   });
 });
 
+test('deleting all data recovers from a value that can never be read', async () => {
+  const storage = buildStorage({cards: [buildCard()]});
+  jest.spyOn(storage, 'get').mockRejectedValue(new Error('Missing chunk.'));
+  const {actions, getState} = await loadStoreFromStorage(storage);
+
+  await actions.deleteAllData();
+
+  expect(getState()).toMatchObject({loadStatus: 'ready', cards: []});
+});
+
 describe('a category whose card is missing', () => {
   const orphan = buildCategory({cardId: 'missing'});
 

@@ -15,7 +15,7 @@ import {loadStore, loadStoreFromStorage} from '@test/loadStore';
 
 const RUN_PARAMETERS = {seed: 20270315, numRuns: 60};
 
-/** An arbitrary of arguments is a function of the state, because ids are random. */
+/** Generates a function of the state, because ids are not known in advance. */
 function createIdArbitrary(collection) {
   return fc
     .nat()

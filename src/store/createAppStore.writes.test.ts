@@ -7,7 +7,7 @@ import {
   buildUserData,
 } from '@test/changeFactories';
 import {buildCards, buildCategory, buildMerchant} from '@test/factories';
-import {loadStore, loadStoreFromStorage} from '@test/loadStore';
+import {loadStore} from '@test/loadStore';
 
 test("a new record has a UUID and the clock's time", async () => {
   const {actions, clock} = await loadStore();

@@ -66,6 +66,7 @@ export function createStorageActions({
       ...getSettingsState(settings),
       selectedMonth: currentMonth,
       hasCorruptData: false,
+      loadStatus: 'ready',
     });
     await Promise.all([publishWidgets(), publishReminders()]);
     await Promise.all([

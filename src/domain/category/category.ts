@@ -54,15 +54,18 @@ export const categoryDraftSchema = z
   })
   .check(chipLimitCheck);
 
-export const categorySchema = z
-  .object({
-    id: idSchema,
-    ...categoryDraftSchema.shape,
-    seriesId: idSchema.nullable().default(null),
-    source: z.enum(['manual', 'screenshot', 'copied']),
-    createdAt: timestampSchema,
-  })
-  .check(chipLimitCheck);
+/** Compiled, because a launch validates thousands of categories. */
+export const categorySchema = z.compile(
+  z
+    .object({
+      id: idSchema,
+      ...categoryDraftSchema.shape,
+      seriesId: idSchema.nullable().default(null),
+      source: z.enum(['manual', 'screenshot', 'copied']),
+      createdAt: timestampSchema,
+    })
+    .check(chipLimitCheck),
+);
 
 export type CashbackCategory = z.infer<typeof categorySchema>;
 

@@ -9,6 +9,9 @@ export type MonthKey = z.infer<typeof monthKeySchema>;
 const PAST_MONTH_COUNT = 24;
 export const FUTURE_MONTH_COUNT = 12;
 
+/** Every save repeats about a hundred sums, which take dayjs half a frame without a JIT. */
+const monthSumCache = new Map<string, MonthKey>();
+
 export function getMonthKey(date: Date): MonthKey {
   return dayjs(date).format('YYYY-MM');
 }
@@ -19,7 +22,12 @@ export function getDayKey(date: Date): string {
 }
 
 export function addMonths(month: MonthKey, monthCount: number): MonthKey {
-  return dayjs(month).add(monthCount, 'month').format('YYYY-MM');
+  const cacheKey = `${month} ${monthCount}`;
+  const sum =
+    monthSumCache.get(cacheKey) ??
+    dayjs(month).add(monthCount, 'month').format('YYYY-MM');
+  monthSumCache.set(cacheKey, sum);
+  return sum;
 }
 
 /** Returns `firstMonth` through `lastMonth`, inclusive. */
