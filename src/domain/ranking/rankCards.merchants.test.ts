@@ -77,6 +77,13 @@ it.each(['Groceries except Tesco', 'Everything except Tesco'])(
   },
 );
 
+it.each([
+  ['walm', 'Groceries except Walmart'],
+  ['costc', 'Gas at Costco'],
+])('does not pick, for the partly typed %j, %j', (query, name) => {
+  expect(rankRows(query, [['A', name, 5]]).bestMatch).toBeNull();
+});
+
 describe('a saved merchant', () => {
   it.each(['5814', 'Coffee Spot', 'co', 'cof', 'coffee sp', 'spot'])(
     'gives the card of its code for %j',

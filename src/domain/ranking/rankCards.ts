@@ -1,11 +1,16 @@
 import {searchMerchants} from '../merchant/searchMerchants';
-import {getCategoryIndex, type RankingData} from './categoryIndex';
+import {
+  type CategoryIndex,
+  getCategoryIndex,
+  type RankingData,
+} from './categoryIndex';
 import {type Classification, classifyCategories} from './classifyCategories';
 import {
   createCategoryKinds,
   createMerchantKind,
   isSavedMerchant,
   type PurchaseKind,
+  type Target,
 } from './purchaseKind';
 import {resolveQuery} from './resolveQuery';
 
@@ -46,16 +51,12 @@ export function rankCards({
   if (!target) {
     return EMPTY_RANKING;
   }
-  const classification = classifyCategories(index, target);
-  const completions = target.isTerm
-    ? searchMerchants(query, index.merchants)
-        .map(createMerchantKind)
-        .filter(isSavedMerchant)
-    : (target.completions ?? []);
   return {
-    ...classification,
+    ...classifyCategories(index, target),
     targets: target.kinds,
-    suggestions: completions.filter(isSuggested).slice(0, MAX_SUGGESTION_COUNT),
+    suggestions: listCompletions(index, target)
+      .filter(isSuggested)
+      .slice(0, MAX_SUGGESTION_COUNT),
     isUnrecognized: target.kinds.length === 0,
   };
 }
@@ -71,6 +72,18 @@ export function rankCardsByKey({
     ...classifyCategories(getCategoryIndex(data), {kinds}),
     targets: kinds,
   };
+}
+
+/** A whole term may still be the start of a saved merchant: "coffee", "Coffee Spot". */
+function listCompletions(
+  {merchants}: CategoryIndex,
+  {isTerm, nameText, completions = []}: Target,
+): readonly PurchaseKind[] {
+  return isTerm && nameText && merchants.length > 0
+    ? searchMerchants(nameText, merchants)
+        .map(createMerchantKind)
+        .filter(isSavedMerchant)
+    : completions;
 }
 
 function isSuggested({type, standardCategory}: PurchaseKind): boolean {

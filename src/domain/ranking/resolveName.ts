@@ -2,7 +2,10 @@ import {findExactTerm} from '../category/categoryTerms';
 import {findInflectedTerm} from '../category/findInflectedTerm';
 import {memoizeByName} from '../category/memoizeByName';
 import {parseCategoryName} from '../category/parseCategoryName';
-import {splitCategoryName} from '../category/splitCategoryName';
+import {
+  removeExclusions,
+  splitCategoryName,
+} from '../category/splitCategoryName';
 import {ALL_PURCHASES_KEY} from '../category/standardCategories';
 import type {Merchant} from '../merchant/merchant';
 import {
@@ -17,7 +20,6 @@ import {
   createMerchantKind,
   createNameKind,
   type PurchaseKind,
-  removeDuplicateKinds,
 } from './purchaseKind';
 
 /** A capitalised word after the first, as in "Аптека Вита". */
@@ -28,6 +30,8 @@ const UNINFLECTED_PREFIX_LENGTH = 3;
 
 export interface ResolvedName {
   searchText: string;
+  /** `searchText` without its "except" clause. */
+  includedText: string;
   words: readonly string[];
   /** The standard categories and merchants covered, or else the name itself. */
   kinds: readonly PurchaseKind[];
@@ -76,6 +80,7 @@ function resolveName(
   const isKnown = kinds.length > 0;
   return {
     searchText,
+    includedText: removeExclusions(searchText),
     words: searchText.split(' '),
     kinds: isKnown ? kinds : [createNameKind(name, searchText)],
     excludedIds: listExcludedIds(name, merchants),

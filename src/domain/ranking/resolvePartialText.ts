@@ -42,15 +42,14 @@ export function resolvePartialText(
 
   const categoryKinds = [...nameKinds, ...createCategoryKinds([...keys])];
   const prefixKinds = [...categoryKinds, ...merchantKinds];
-  // What the user named is a likelier meaning than any bundled merchant.
+  // "caf" is likelier the user's Cafes than any bundled merchant.
+  const likelyKinds = nameKinds.some(({type}) => type === 'category')
+    ? categoryKinds
+    : prefixKinds;
   const kinds =
     savedKinds.length > 0
       ? addOtherKinds(savedKinds, [...termKinds, ...nameKinds])
-      : selectLikelyKinds(
-          index,
-          searchText,
-          nameKinds.length > 0 ? categoryKinds : prefixKinds,
-        );
+      : selectMatchedKinds(index, searchText, likelyKinds);
   return {
     kinds: removeEquivalentKinds(index, kinds),
     completions: removeDuplicateKinds([...kinds, ...prefixKinds]),
@@ -66,7 +65,8 @@ function addOtherKinds(
   return [...savedKinds, ...otherKinds.filter(({id}) => !savedKeys.has(id))];
 }
 
-function selectLikelyKinds(
+/** Returns the `prefixKinds` that a card has, or else widens the search. */
+function selectMatchedKinds(
   index: CategoryIndex,
   searchText: string,
   prefixKinds: readonly PurchaseKind[],
@@ -103,7 +103,7 @@ function searchNameKinds(
   isMatch: (searchText: string) => boolean,
 ): PurchaseKind[] {
   return [...index.nameBySearchText.values()]
-    .filter(({searchText}) => isMatch(searchText))
+    .filter(({includedText}) => isMatch(includedText))
     .flatMap(({kinds}) => {
       const termKinds = kinds.filter(({id}) => termKeys.has(id));
       return termKinds.length > 0 ? termKinds : kinds;
@@ -123,13 +123,15 @@ function removeEquivalentKinds(
 }
 
 function hasCategory(
-  {baseRateEntries, entriesByKindId}: CategoryIndex,
+  index: CategoryIndex,
   {id, standardCategory}: PurchaseKind,
 ): boolean {
   if (id === ALL_PURCHASES_KEY) {
-    return baseRateEntries.length > 0;
+    return index.baseRateEntries.length > 0;
   }
   return (
-    entriesByKindId.has(id) || entriesByKindId.has(standardCategory?.key ?? id)
+    index.entriesByKindId.has(id) ||
+    index.entriesByKindId.has(standardCategory?.key ?? id) ||
+    index.entriesByPartlyCoveredId.has(id)
   );
 }
