@@ -1,0 +1,48 @@
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+import type {ColorName} from '@theme/colors';
+import {
+  FONT_FAMILY,
+  getMaxFontScale,
+  type TextVariant,
+  typography,
+} from '@theme/typography';
+import {useTheme} from '@theme/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}: TextProps) {
+  const {colors} = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
+      style={[
+        styles.text,
+        typography[variant],
+        {color: colors[color]},
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {fontFamily: FONT_FAMILY, flexShrink: 1},
+  centered: {textAlign: 'center'},
+});

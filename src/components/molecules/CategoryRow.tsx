@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+
+import type {CashbackCategory} from '@domain/category/category';
+import {describeCategory, joinDetails} from '@i18n/descriptions';
+import {getCategoryIconName} from '../atoms/Icon';
+import {IconBadge} from '../atoms/IconBadge';
+import {PercentText} from '../atoms/PercentText';
+import {ListRow} from './ListRow';
+
+interface CategoryRowProps {
+  category: CashbackCategory;
+  onPress?: () => void;
+}
+
+export function CategoryRow({category, onPress}: CategoryRowProps) {
+  const {t} = useTranslation();
+  const {name, percent} = category;
+  const isActive = category.status === 'active';
+  const description = describeCategory(category, t);
+  return (
+    <ListRow
+      title={name}
+      subtitle={description}
+      subtitleColor={isActive ? 'textSecondary' : 'warning'}
+      accessibilityLabel={
+        onPress &&
+        joinDetails(t('common.categoryRate', {name, percent}), description)
+      }
+      leading={
+        <IconBadge
+          icon={getCategoryIconName(category.icon)}
+          tone={isActive ? 'neutral' : 'warning'}
+        />
+      }
+      trailing={
+        <PercentText
+          percent={percent}
+          color={isActive ? 'text' : 'textSecondary'}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import {useEffect, useRef} from 'react';
+import {
+  Keyboard,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+  TextInput,
+} from 'react-native';
+
+/** Leaves room for the error message below a field. */
+const INPUT_BOTTOM_MARGIN = 32;
+
+/** Returns ScrollView props that reveal the focused input when the keyboard shrinks the view. */
+export function useFocusedInputScroll() {
+  const ref = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const input = TextInput.State.currentlyFocusedInput();
+      const viewport = ref.current?.getNativeScrollRef();
+      if (!input || !viewport?.contains(input)) {
+        return;
+      }
+      const hiddenHeight =
+        input.getBoundingClientRect().bottom +
+        INPUT_BOTTOM_MARGIN -
+        viewport.getBoundingClientRect().bottom;
+      if (hiddenHeight > 0) {
+        ref.current?.scrollTo({y: scrollOffset.current + hiddenHeight});
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+
+  function recordScrollOffset(event: NativeSyntheticEvent<NativeScrollEvent>) {
+    scrollOffset.current = event.nativeEvent.contentOffset.y;
+  }
+
+  return {ref, onScroll: recordScrollOffset, scrollEventThrottle: 16};
+}
