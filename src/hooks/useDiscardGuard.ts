@@ -1,0 +1,37 @@
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+
+import type {DiscardDialogProps} from '@components/organisms/DiscardDialog';
+
+/** Asks before a screen with unsaved changes is left, by any route. */
+export function useDiscardGuard(hasChanges: boolean) {
+  const navigation = useNavigation();
+  const isEnabled = useRef(true);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+
+  usePreventRemove(hasChanges, ({data: {action}}) => {
+    if (isEnabled.current) {
+      setBlockedAction(action);
+    } else {
+      navigation.dispatch(action);
+    }
+  });
+
+  /** Call after a successful save, before navigating away. */
+  function disableGuard() {
+    isEnabled.current = false;
+  }
+
+  const discardDialog: DiscardDialogProps | null = blockedAction && {
+    onDiscard: () => navigation.dispatch(blockedAction),
+    onClose: () => setBlockedAction(null),
+  };
+
+  return {discardDialog, disableGuard};
+}

@@ -1,0 +1,82 @@
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@components/atoms/Button';
+import {Text} from '@components/atoms/Text';
+import {TextButton} from '@components/atoms/TextButton';
+import {CardFace} from '@components/molecules/CardFace';
+import {EmptyMonthPanel} from '@components/molecules/EmptyMonthPanel';
+import {RowPanel} from '@components/molecules/RowPanel';
+import {SectionHeader} from '@components/molecules/SectionHeader';
+import {MonthSwitcher} from '@components/organisms/MonthSwitcher';
+import {StackScreenLayout} from '@components/templates/StackScreenLayout';
+import type {StackScreenProps} from '@navigation/routes';
+import {EditableCategoryRow} from './partials/EditableCategoryRow';
+import {useCardDetailScreen} from './useCardDetailScreen';
+
+export function CardDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'CardDetail'>) {
+  const {t} = useTranslation();
+  const {cardId} = route.params;
+  const {card, categories, monthSwitcher, copy} = useCardDetailScreen(cardId);
+  const {month} = monthSwitcher;
+
+  if (!card) {
+    return null;
+  }
+  return (
+    <StackScreenLayout
+      title={card.name}
+      headerAction={
+        <TextButton
+          label={t('cards.detail.edit')}
+          onPress={() => navigation.navigate('CardEdit', {cardId})}
+        />
+      }
+      onBack={() => navigation.goBack()}>
+      <CardFace card={card} />
+      {card.note !== null && (
+        <Text variant="caption" color="textSecondary">
+          {card.note}
+        </Text>
+      )}
+      <SectionHeader
+        title={t('cards.detail.categories')}
+        variant="heading"
+        accessory={<MonthSwitcher {...monthSwitcher} />}
+      />
+      {copy.isMonthEmpty ? (
+        <EmptyMonthPanel
+          canCopyFromPrevious={copy.canCopyFromPrevious}
+          isCopying={copy.isCopying}
+          onCopyFromPrevious={copy.copyFromPrevious}
+        />
+      ) : (
+        <RowPanel>
+          {categories.map(category => (
+            <EditableCategoryRow key={category.id} category={category} />
+          ))}
+        </RowPanel>
+      )}
+      <Button
+        label={t('common.importFromScreenshot')}
+        icon="image-search"
+        onPress={() => navigation.navigate('ScreenshotImport', {cardId, month})}
+      />
+      <Button
+        label={t('common.addCategory')}
+        icon="plus"
+        variant="secondary"
+        onPress={() => navigation.navigate('CategoryEdit', {cardId, month})}
+      />
+      {copy.canCopyToNext && (
+        <TextButton
+          label={t('common.copy.toNext')}
+          icon="calendar-arrow-right"
+          onPress={copy.copyToNext}
+        />
+      )}
+    </StackScreenLayout>
+  );
+}

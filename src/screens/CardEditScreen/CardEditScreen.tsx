@@ -1,0 +1,96 @@
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@components/atoms/Button';
+import {FormTextField} from '@components/molecules/FormTextField';
+import {HeaderDeleteButton} from '@components/molecules/HeaderDeleteButton';
+import {DeleteDialog} from '@components/organisms/DeleteDialog';
+import {DiscardDialog} from '@components/organisms/DiscardDialog';
+import {StackScreenLayout} from '@components/templates/StackScreenLayout';
+import {useOverlay} from '@hooks/useOverlay';
+import type {StackScreenProps} from '@navigation/routes';
+import {CardPreview} from './partials/CardPreview';
+import {ColorField} from './partials/ColorField';
+import {useCardEditScreen} from './useCardEditScreen';
+
+export function CardEditScreen({
+  navigation,
+  route,
+}: StackScreenProps<'CardEdit'>) {
+  const {t} = useTranslation();
+  const {cardId} = route.params;
+  const {
+    card,
+    categoryCount,
+    form,
+    discardDialog,
+    isSaving,
+    submitForm,
+    deleteCard,
+  } = useCardEditScreen(cardId);
+  const {overlay, openOverlay, closeOverlay} = useOverlay<'delete'>();
+  const {control, setFocus} = form;
+
+  return (
+    <StackScreenLayout
+      title={t(cardId ? 'cards.edit.editTitle' : 'cards.edit.newTitle')}
+      headerAction={
+        card && (
+          <HeaderDeleteButton
+            label={t('cards.edit.delete')}
+            onPress={() => openOverlay('delete')}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={isSaving}
+          onPress={submitForm}
+        />
+      }
+      onBack={() => navigation.goBack()}>
+      <CardPreview control={control} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('bank')}
+      />
+      <FormTextField
+        control={control}
+        name="bank"
+        label={t('cards.edit.bank')}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('last4')}
+      />
+      <FormTextField
+        control={control}
+        name="last4"
+        label={t('cards.edit.last4')}
+        autoComplete="off"
+        inputMode="numeric"
+        enterKeyHint="done"
+      />
+      <ColorField control={control} />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('common.note')}
+        multiline
+      />
+      {card && overlay === 'delete' && (
+        <DeleteDialog
+          title={t('common.deleteTitle', {name: card.name})}
+          message={t('cards.edit.deleteMessage', {count: categoryCount})}
+          onConfirm={() => deleteCard(card.id)}
+          onClose={closeOverlay}
+        />
+      )}
+      {discardDialog && <DiscardDialog {...discardDialog} />}
+    </StackScreenLayout>
+  );
+}

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+
+import {Button} from '@components/atoms/Button';
+import {Column} from '@components/atoms/Column';
+import {Disclaimer} from '@components/molecules/Disclaimer';
+import {EmptyState} from '@components/molecules/EmptyState';
+import {Notice} from '@components/molecules/Notice';
+import {TAB_SCROLL_PROPS} from '@components/templates/TabScreenLayout';
+import {useAppNavigation} from '@hooks/useAppNavigation';
+import {CardStackIllustration} from './CardStackIllustration';
+
+export function NoCards() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ScrollView {...TAB_SCROLL_PROPS}>
+      <Column>
+        <EmptyState
+          illustration={<CardStackIllustration />}
+          title={t('cards.empty.title')}
+          message={t('cards.empty.message')}>
+          <Button
+            label={t('common.addCard')}
+            icon="plus"
+            onPress={() => navigation.navigate('CardEdit', {})}
+          />
+        </EmptyState>
+        <Notice message={t('cards.empty.privacy')} icon="shield-lock" />
+        <Disclaimer />
+      </Column>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+
+import {Button} from '@components/atoms/Button';
+import {EmptyState} from '@components/molecules/EmptyState';
+import {MessageLayout} from '@components/templates/MessageLayout';
+import {useActions, useAppStore} from '@hooks/useAppStore';
+import {useTheme} from '@theme/useTheme';
+
+/** Shown until the stored data has loaded and any damage to it is acknowledged. */
+export function StartupScreen() {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {load, dismissCorruptDataNotice} = useActions();
+  const loadStatus = useAppStore(state => state.loadStatus);
+
+  return (
+    <MessageLayout>
+      {loadStatus === 'loading' && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          size="large"
+          color={colors.primary}
+        />
+      )}
+      {loadStatus === 'failed' && (
+        <EmptyState
+          icon="database-alert-outline"
+          tone="error"
+          title={t('common.loadError.title')}
+          message={t('common.loadError.message')}>
+          <Button label={t('common.retry')} icon="refresh" onPress={load} />
+        </EmptyState>
+      )}
+      {loadStatus === 'ready' && (
+        <EmptyState
+          icon="file-alert-outline"
+          tone="warning"
+          title={t('common.corruptData.title')}
+          message={t('common.corruptData.message')}>
+          <Button
+            label={t('common.continue')}
+            onPress={dismissCorruptDataNotice}
+          />
+        </EmptyState>
+      )}
+    </MessageLayout>
+  );
+}
