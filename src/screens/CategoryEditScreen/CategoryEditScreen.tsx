@@ -1,0 +1,98 @@
+import {FormProvider} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@components/atoms/Button';
+import {FormTextField} from '@components/molecules/FormTextField';
+import {HeaderDeleteButton} from '@components/molecules/HeaderDeleteButton';
+import {DeleteCategoryPrompt} from '@components/organisms/DeleteCategoryPrompt';
+import {DiscardDialog} from '@components/organisms/DiscardDialog';
+import {SeriesScopeSheet} from '@components/organisms/SeriesScopeSheet';
+import {StackScreenLayout} from '@components/templates/StackScreenLayout';
+import {useOverlay} from '@hooks/useOverlay';
+import type {StackScreenProps} from '@navigation/routes';
+import {MccField} from './partials/MccField';
+import {NameSuggestions} from './partials/NameSuggestions';
+import {PercentField} from './partials/PercentField';
+import {PickerFields} from './partials/PickerFields';
+import {useCategoryEditScreen} from './useCategoryEditScreen';
+
+export function CategoryEditScreen({
+  navigation,
+  route: {params},
+}: StackScreenProps<'CategoryEdit'>) {
+  const {t} = useTranslation();
+  const {
+    category,
+    seriesEndMonth,
+    form,
+    discardDialog,
+    isSaving,
+    draftAwaitingScope,
+    closeScopeSheet,
+    submitForm,
+    saveDraft,
+    deleteCategory,
+  } = useCategoryEditScreen(params);
+  const {overlay, openOverlay, closeOverlay} = useOverlay<'delete'>();
+
+  return (
+    <StackScreenLayout
+      title={t(
+        params.categoryId ? 'categoryEdit.editTitle' : 'categoryEdit.newTitle',
+      )}
+      headerAction={
+        category && (
+          <HeaderDeleteButton
+            label={t('categoryEdit.delete')}
+            onPress={() => openOverlay('delete')}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={isSaving}
+          onPress={submitForm}
+        />
+      }
+      onBack={() => navigation.goBack()}>
+      <FormProvider {...form}>
+        <PercentField cardId={params.cardId} />
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('common.name')}
+          enterKeyHint="done"
+        />
+        <NameSuggestions />
+        <PickerFields />
+        <MccField />
+        <FormTextField
+          control={form.control}
+          name="note"
+          label={t('common.note')}
+          placeholder={t('categoryEdit.notePlaceholder')}
+          enterKeyHint="done"
+        />
+      </FormProvider>
+      {draftAwaitingScope && seriesEndMonth && (
+        <SeriesScopeSheet
+          title={t('categoryEdit.scopeTitle')}
+          month={draftAwaitingScope.month}
+          lastMonth={form.getValues('repeatThroughMonth') ?? seriesEndMonth}
+          onSelect={scope => saveDraft(draftAwaitingScope, scope)}
+          onClose={closeScopeSheet}
+        />
+      )}
+      {category && overlay === 'delete' && (
+        <DeleteCategoryPrompt
+          category={category}
+          seriesEndMonth={seriesEndMonth}
+          onConfirm={scope => deleteCategory(category.id, scope)}
+          onClose={closeOverlay}
+        />
+      )}
+      {discardDialog && <DiscardDialog {...discardDialog} />}
+    </StackScreenLayout>
+  );
+}

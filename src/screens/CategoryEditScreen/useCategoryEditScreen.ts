@@ -1,0 +1,96 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useShowToast} from '@components/organisms/ToastProvider';
+import type {CategoryDraft, SeriesScope} from '@domain/category/category';
+import {useAppNavigation} from '@hooks/useAppNavigation';
+import {useActions, useAppStore} from '@hooks/useAppStore';
+import {useSave} from '@hooks/useSave';
+import {useSeriesEndMonth} from '@hooks/useSeriesEndMonth';
+import type {StackParamList} from '@navigation/routes';
+import type {CategoryFields} from './categoryFields';
+import {useCategoryForm} from './useCategoryForm';
+
+export function useCategoryEditScreen({
+  cardId,
+  month,
+  categoryId,
+}: StackParamList['CategoryEdit']) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const actions = useActions();
+  const showToast = useShowToast();
+  const category = useAppStore(state =>
+    state.categoriesByMonth.get(month)?.find(({id}) => id === categoryId),
+  );
+  const seriesEndMonth = useSeriesEndMonth(category);
+  const {form, parseFields, showErrors, discardDialog, disableGuard} =
+    useCategoryForm({cardId, month, category, seriesEndMonth});
+  const {isSaving, runSave} = useSave({
+    onDuplicateName: message => showErrors([['name', message]]),
+  });
+  const [draftAwaitingScope, setDraftAwaitingScope] =
+    useState<CategoryDraft | null>(null);
+  const {dirtyFields} = form.formState;
+
+  function closeScreen() {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  function saveDraft(draft: CategoryDraft, scope: SeriesScope) {
+    return runSave(async () => {
+      const repeatThroughMonth = form.getValues('repeatThroughMonth');
+      const counts = category
+        ? await actions.updateCategory(category.id, draft, {
+            scope,
+            repeatThroughMonth,
+          })
+        : await actions.addCategory(draft, repeatThroughMonth);
+      if (repeatThroughMonth && counts.addedCount + counts.skippedCount > 0) {
+        showToast(
+          t('categoryEdit.repeatResult', {
+            count: counts.addedCount,
+            skippedCount: counts.skippedCount,
+          }),
+        );
+      }
+      if (draft.month !== month) {
+        actions.selectMonth(draft.month);
+      }
+      closeScreen();
+    });
+  }
+
+  async function submitFields(fields: CategoryFields) {
+    const draft = parseFields(fields);
+    const hasEditedTerms = Object.keys(dirtyFields).some(
+      field => field !== 'repeatThroughMonth',
+    );
+    if (seriesEndMonth && hasEditedTerms) {
+      setDraftAwaitingScope(draft);
+    } else if (draft) {
+      await saveDraft(draft, 'series');
+    }
+  }
+
+  function deleteCategory(id: string, scope: SeriesScope) {
+    return runSave(async () => {
+      await actions.deleteCategory(id, scope);
+      closeScreen();
+    });
+  }
+
+  return {
+    category,
+    seriesEndMonth,
+    form,
+    discardDialog,
+    isSaving,
+    draftAwaitingScope,
+    closeScopeSheet: () => setDraftAwaitingScope(null),
+    submitForm: form.handleSubmit(submitFields),
+    saveDraft,
+    deleteCategory,
+  };
+}
