@@ -1,7 +1,8 @@
-import {StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import type {ColorName} from '@theme/colors';
 import {sizes} from '@theme/metrics';
+import {useTheme} from '@theme/useTheme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -10,6 +11,8 @@ interface TextButtonProps {
   label: string;
   icon?: IconName;
   color?: ColorName;
+  /** Shows a spinner. */
+  isBusy?: boolean;
   onPress: () => void;
 }
 
@@ -17,10 +20,17 @@ export function TextButton({
   label,
   icon,
   color = 'primary',
+  isBusy,
   onPress,
 }: TextButtonProps) {
+  const {colors} = useTheme();
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      label={label}
+      aria-busy={isBusy}
+      onPress={() => onPress()}
+      style={styles.button}>
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="label" color={color}>
         {label}

@@ -9,7 +9,7 @@ import {Touchable, type TouchableProps} from '../atoms/Touchable';
 
 interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-checked' | 'disabled'
+  'role' | 'aria-busy' | 'aria-checked' | 'disabled'
 > {
   title: string;
   titleColor?: ColorName;
