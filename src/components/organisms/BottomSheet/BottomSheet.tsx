@@ -24,6 +24,8 @@ const DISMISS_DRAG_DISTANCE = 64;
 interface BottomSheetProps {
   title: string;
   subtitle?: string;
+  /** Stays in view below the scrolling content. */
+  renderFooter?: (closeSheet: CloseSheet) => ReactNode;
   /** Called once the sheet is gone. The parent then unmounts it. */
   onClose: () => void;
   children: (closeSheet: CloseSheet) => ReactNode;
@@ -33,6 +35,7 @@ interface BottomSheetProps {
 export function BottomSheet({
   title,
   subtitle,
+  renderFooter,
   onClose,
   children,
 }: BottomSheetProps) {
@@ -103,10 +106,15 @@ export function BottomSheet({
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={{
-              paddingBottom: insets.bottom + spacing.page,
+              paddingBottom: renderFooter ? 0 : insets.bottom + spacing.page,
             }}>
             {children(closeSheet)}
           </ScrollView>
+          {renderFooter && (
+            <View style={[styles.footer, {marginBottom: insets.bottom}]}>
+              {renderFooter(closeSheet)}
+            </View>
+          )}
         </Animated.View>
       </GestureHandlerRootView>
     </Modal>
@@ -121,6 +129,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   header: {gap: 4, paddingHorizontal: spacing.page, paddingVertical: 8},
+  footer: {paddingHorizontal: spacing.page, paddingVertical: 8},
   handle: {
     width: 40,
     height: 4,
