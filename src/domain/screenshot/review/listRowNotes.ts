@@ -1,0 +1,59 @@
+import type {ImportedRow} from '../../category/importCategories';
+import {compareOffer} from '../../ranking/compareOffer';
+import type {ExplainedOffer, OfferReason} from '../../ranking/explainOffers';
+import type {Offer} from '../../ranking/spendingSegments';
+import type {ResolvedRow, ReviewContext} from './resolveRow';
+
+export type RowNote =
+  | OfferReason
+  | {type: 'bestRate' | 'rounded' | 'unchanged'}
+  | {type: 'updated'; previousPercent: number};
+
+/** Returns what matters about a valid row. `explanation` comes from "Help me choose". */
+export function listRowNotes(
+  {importedRow, existingCategory, isRounded}: ResolvedRow,
+  context: ReviewContext,
+  explanation?: ExplainedOffer<Offer>,
+): RowNote[] {
+  if (!importedRow) {
+    return [];
+  }
+  const notes: RowNote[] = [];
+  if (explanation && isSameOffer(explanation.offer, importedRow)) {
+    notes.push(explanation.reason);
+  } else if (!existingCategory && importedRow.status === 'active') {
+    notes.push(compareWithOtherCards(importedRow, context));
+  }
+  if (existingCategory) {
+    const isUnchanged =
+      hasSameRate(existingCategory, importedRow) &&
+      existingCategory.icon === importedRow.icon;
+    notes.push(
+      isUnchanged
+        ? {type: 'unchanged'}
+        : {type: 'updated', previousPercent: existingCategory.percent},
+    );
+  }
+  if (isRounded) {
+    notes.push({type: 'rounded'});
+  }
+  return notes;
+}
+
+function compareWithOtherCards(
+  offer: ImportedRow,
+  {otherCardCategories}: ReviewContext,
+): RowNote {
+  const comparison = compareOffer({offer, otherCardCategories});
+  return comparison.type === 'notCovered' || comparison.type === 'higherRate'
+    ? {type: 'bestRate'}
+    : comparison;
+}
+
+function isSameOffer(first: Offer, second: Offer): boolean {
+  return first.name === second.name && hasSameRate(first, second);
+}
+
+function hasSameRate(first: Offer, second: Offer): boolean {
+  return first.percent === second.percent && first.status === second.status;
+}
