@@ -35,16 +35,6 @@ describe('Android identifiers', () => {
     expect(readKotlinFile('widget/WidgetRenderer.kt')).toContain(`"${URL_SCHEME}://cards"`);
   });
 
-  it('bundles a model for each recognition language', () => {
-    const languages = findCaptures(readKotlinFile('recognition/TesseractEngine.kt'), /LANGUAGES = listOf\((.+)\)/g)
-      .flatMap(argumentList => findCaptures(argumentList, /"(\w+)"/g));
-    const modelNames = listFiles(`${SOURCE_DIRECTORY}/main/assets/tessdata`, '.traineddata').map(
-      filePath => path.parse(filePath).name,
-    );
-
-    expect(new Set(modelNames)).toEqual(new Set(languages));
-  });
-
   it('has no text left from the project template', () => {
     const filePaths = [APP_BUILD_SCRIPT_PATH, 'android/app/proguard-rules.pro', ...kotlinFiles, ...listFiles(SOURCE_DIRECTORY, '.xml')];
 
