@@ -5,7 +5,12 @@ import {getDictionaryKeys, getPropertyNames} from './swiftSource';
 const MODULES_DIRECTORY = 'ios/Whichback/Modules';
 
 /** The TypeScript fields that iOS has no use for. */
-const UNREAD_FIELDS = ['channelName', 'generatedAt', 'pageSegmentationMode', 'percent'];
+const UNREAD_FIELDS = [
+  'channelName',
+  'generatedAt',
+  'pageSegmentationMode',
+  'percent',
+];
 
 function getExpectedFields(filePath, ...typeNames) {
   return typeNames
@@ -24,21 +29,31 @@ describe('the widget', () => {
     );
   });
 
-  test.each(['WidgetMonth', 'WidgetCard', 'WidgetCategory', 'WidgetTopCategory', 'WidgetLabels'])(
-    'decodes the fields of %s',
-    typeName => {
-      expect(getPropertyNames(swiftPath, typeName).sort()).toEqual(getExpectedFields(contractPath, typeName));
-    },
-  );
+  test.each([
+    'WidgetMonth',
+    'WidgetCard',
+    'WidgetCategory',
+    'WidgetTopCategory',
+    'WidgetLabels',
+  ])('decodes the fields of %s', typeName => {
+    expect(getPropertyNames(swiftPath, typeName).sort()).toEqual(
+      getExpectedFields(contractPath, typeName),
+    );
+  });
 });
 
 describe('the reminder scheduler', () => {
   const contractPath = 'src/services/ReminderScheduler/ReminderScheduler.ts';
   const swiftPath = `${MODULES_DIRECTORY}/ReminderScheduler/ReminderSchedule.swift`;
 
-  test.each(['ReminderSchedule', 'Reminder'])('decodes the fields of %s', typeName => {
-    expect(getPropertyNames(swiftPath, typeName).sort()).toEqual(getExpectedFields(contractPath, typeName));
-  });
+  test.each(['ReminderSchedule', 'Reminder'])(
+    'decodes the fields of %s',
+    typeName => {
+      expect(getPropertyNames(swiftPath, typeName).sort()).toEqual(
+        getExpectedFields(contractPath, typeName),
+      );
+    },
+  );
 });
 
 describe('the text recogniser', () => {
@@ -49,9 +64,12 @@ describe('the text recogniser', () => {
     ['ImageInfo', 'getImageInfo'],
     ['RecognizedWord', 'serializeWord'],
   ])('returns the fields of %s', (typeName, functionName) => {
-    expect(getDictionaryKeys(`${directory}/TextRecognizer.swift`, functionName).sort()).toEqual(
-      getExpectedFields(contractPath, typeName),
-    );
+    expect(
+      getDictionaryKeys(
+        `${directory}/TextRecognizer.swift`,
+        functionName,
+      ).sort(),
+    ).toEqual(getExpectedFields(contractPath, typeName));
   });
 
   test('reads the fields of RecognitionOptions', () => {

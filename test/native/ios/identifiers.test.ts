@@ -11,7 +11,9 @@ describe.each(CONFIGURATIONS)('in %s', configuration => {
     [APP_TARGET, BUNDLE_IDENTIFIER],
     [WIDGET_TARGET, `${BUNDLE_IDENTIFIER}.widget`],
   ])('%s has the bundle identifier %s', (target, expectedIdentifier) => {
-    expect(getBuildSettings(target, configuration).PRODUCT_BUNDLE_IDENTIFIER).toBe(expectedIdentifier);
+    expect(
+      getBuildSettings(target, configuration).PRODUCT_BUNDLE_IDENTIFIER,
+    ).toBe(expectedIdentifier);
   });
 });
 
@@ -22,21 +24,25 @@ test.each(TARGETS)('%s is entitled to the App Group only', target => {
 });
 
 test('the snapshot file is in the App Group', () => {
-  expect(readProjectFile('ios/Shared/SnapshotFile.swift')).toContain(`appGroupIdentifier = "${APP_GROUP}"`);
-});
-
-test('the app registers its URL scheme', () => {
-  expect(parsePlistFile('ios/Whichback/Info.plist').CFBundleURLTypes).toMatchObject([
-    {CFBundleURLSchemes: [URL_SCHEME]},
-  ]);
-});
-
-test('the widget links to the Cards screen', () => {
-  expect(readProjectFile('ios/WhichbackWidget/Views/CashbackWidgetView.swift')).toContain(
-    `.widgetURL(URL(string: "${URL_SCHEME}://cards"))`,
+  expect(readProjectFile('ios/Shared/SnapshotFile.swift')).toContain(
+    `appGroupIdentifier = "${APP_GROUP}"`,
   );
 });
 
+test('the app registers its URL scheme', () => {
+  expect(
+    parsePlistFile('ios/Whichback/Info.plist').CFBundleURLTypes,
+  ).toMatchObject([{CFBundleURLSchemes: [URL_SCHEME]}]);
+});
+
+test('the widget links to the Cards screen', () => {
+  expect(
+    readProjectFile('ios/WhichbackWidget/Views/CashbackWidgetView.swift'),
+  ).toContain(`.widgetURL(URL(string: "${URL_SCHEME}://cards"))`);
+});
+
 test('the app delegate starts the component that app.json names', () => {
-  expect(readProjectFile('ios/Whichback/AppDelegate.swift')).toContain(`withModuleName: "${appJson.name}"`);
+  expect(readProjectFile('ios/Whichback/AppDelegate.swift')).toContain(
+    `withModuleName: "${appJson.name}"`,
+  );
 });

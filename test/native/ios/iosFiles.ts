@@ -20,9 +20,9 @@ export function listFiles(directory: string, pattern: RegExp) {
 
 /** Leaves out what CocoaPods and Xcode generate in ios/. */
 export function listIosFiles(pattern: RegExp) {
-  return [...TARGETS, 'Shared', 'Whichback.xcodeproj'].flatMap(directory =>
-    listFiles(`ios/${directory}`, pattern),
-  ).filter(filePath => !filePath.includes('xcuserdata'));
+  return [...TARGETS, 'Shared', 'Whichback.xcodeproj']
+    .flatMap(directory => listFiles(`ios/${directory}`, pattern))
+    .filter(filePath => !filePath.includes('xcuserdata'));
 }
 
 /** The first capture group of each match of `pattern`. */
@@ -58,7 +58,9 @@ function parsePlistValue(element) {
     case 'false':
       return element.tagName === 'true';
     default:
-      throw new Error(`Unexpected <${element.tagName}> on line ${element.lineNumber}.`);
+      throw new Error(
+        `Unexpected <${element.tagName}> on line ${element.lineNumber}.`,
+      );
   }
 }
 

@@ -31,7 +31,9 @@ function findDeclaration(filePath: string, kind: string, name: string) {
 
 export function getPropertyNames(filePath: string, structName: string) {
   return findDeclaration(filePath, 'class_declaration', structName)
-    .findAll({rule: {kind: 'property_declaration', inside: {kind: 'class_body'}}})
+    .findAll({
+      rule: {kind: 'property_declaration', inside: {kind: 'class_body'}},
+    })
     .map(property => property.field('name')?.text());
 }
 

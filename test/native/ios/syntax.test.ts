@@ -13,24 +13,31 @@ test.each(listIosFiles(/\.swift$/))('%s is valid Swift syntax', filePath => {
   expect(findSyntaxErrors(readProjectFile(filePath))).toEqual([]);
 });
 
-test.each(listIosFiles(/\.(plist|entitlements|xcprivacy)$/))('%s is a property list', filePath => {
-  expect(() => parsePlistFile(filePath)).not.toThrow();
-});
+test.each(listIosFiles(/\.(plist|entitlements|xcprivacy)$/))(
+  '%s is a property list',
+  filePath => {
+    expect(() => parsePlistFile(filePath)).not.toThrow();
+  },
+);
 
-test.each(listIosFiles(/\.(storyboard|xcscheme)$/))('%s is well-formed XML', filePath => {
-  expect(() => parseXmlFile(filePath)).not.toThrow();
-});
+test.each(listIosFiles(/\.(storyboard|xcscheme)$/))(
+  '%s is well-formed XML',
+  filePath => {
+    expect(() => parseXmlFile(filePath)).not.toThrow();
+  },
+);
 
 test.each(listIosFiles(/\.strings$/))('%s has one entry a line', filePath => {
   expect(readProjectFile(filePath)).toMatch(/^("[\w.]+" = "[^"\n]+";\n+)+$/);
 });
 
 test('no file has text from the React Native template', () => {
-  const templateText = /Powered by React Native|HelloWorld|org\.reactjs|WhichbackTests/;
+  const templateText =
+    /Powered by React Native|HelloWorld|org\.reactjs|WhichbackTests/;
 
-  const filePaths = listIosFiles(/\.(swift|plist|storyboard|xcscheme|pbxproj)$/).filter(filePath =>
-    templateText.test(readProjectFile(filePath)),
-  );
+  const filePaths = listIosFiles(
+    /\.(swift|plist|storyboard|xcscheme|pbxproj)$/,
+  ).filter(filePath => templateText.test(readProjectFile(filePath)));
 
   expect(filePaths).toEqual([]);
 });

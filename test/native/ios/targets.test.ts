@@ -1,13 +1,30 @@
 import {APP_VERSION, readProjectFile} from '../contracts';
-import {APP_TARGET, findCaptures, listFiles, parsePlistFile, TARGETS, WIDGET_TARGET} from './iosFiles';
-import {CONFIGURATIONS, getBuildSettings, getObjects, getTarget, listPhaseFiles, objectsById} from './xcodeProject';
+import {
+  APP_TARGET,
+  findCaptures,
+  listFiles,
+  parsePlistFile,
+  TARGETS,
+  WIDGET_TARGET,
+} from './iosFiles';
+import {
+  CONFIGURATIONS,
+  getBuildSettings,
+  getObjects,
+  getTarget,
+  listPhaseFiles,
+  objectsById,
+} from './xcodeProject';
 
 const PLUGINS_SUBFOLDER_SPEC = 13;
 
 test.each(['project.pbxproj', 'xcshareddata/xcschemes/Whichback.xcscheme'])(
   'every object id in %s resolves',
   fileName => {
-    const ids = findCaptures(readProjectFile(`ios/Whichback.xcodeproj/${fileName}`), /\b([\dA-F]{24})\b/g);
+    const ids = findCaptures(
+      readProjectFile(`ios/Whichback.xcodeproj/${fileName}`),
+      /\b([\dA-F]{24})\b/g,
+    );
 
     expect(ids.filter(id => !(id in objectsById))).toEqual([]);
   },
@@ -20,16 +37,23 @@ describe.each(TARGETS)('%s', target => {
       ...listFiles('ios/Shared', /\.swift$/),
     ];
 
-    expect(listPhaseFiles(target, 'PBXSourcesBuildPhase').sort()).toEqual(expectedFiles.sort());
+    expect(listPhaseFiles(target, 'PBXSourcesBuildPhase').sort()).toEqual(
+      expectedFiles.sort(),
+    );
   });
 
   test('bundles its own resources and the fonts', () => {
     const expectedFiles = [
-      ...listFiles(`ios/${target}`, /\.(xcassets|xcprivacy|storyboard|strings)$/),
+      ...listFiles(
+        `ios/${target}`,
+        /\.(xcassets|xcprivacy|storyboard|strings)$/,
+      ),
       ...listFiles('src/assets/fonts', /\.ttf$/),
     ];
 
-    expect(listPhaseFiles(target, 'PBXResourcesBuildPhase').sort()).toEqual(expectedFiles.sort());
+    expect(listPhaseFiles(target, 'PBXResourcesBuildPhase').sort()).toEqual(
+      expectedFiles.sort(),
+    );
   });
 
   describe.each(CONFIGURATIONS)('in %s', configuration => {
@@ -47,7 +71,10 @@ describe.each(TARGETS)('%s', target => {
     });
 
     test('has the deployment target of the Podfile', () => {
-      const [version] = findCaptures(readProjectFile('ios/Podfile'), /platform :ios, '(.+)'/g);
+      const [version] = findCaptures(
+        readProjectFile('ios/Podfile'),
+        /platform :ios, '(.+)'/g,
+      );
 
       expect(Number(settings.IPHONEOS_DEPLOYMENT_TARGET)).toBe(Number(version));
     });
@@ -65,20 +92,30 @@ describe('the widget extension', () => {
   });
 
   test("is copied into the app's PlugIns directory", () => {
-    const {files} = phases.find(phase => phase.dstSubfolderSpec === PLUGINS_SUBFOLDER_SPEC);
+    const {files} = phases.find(
+      phase => phase.dstSubfolderSpec === PLUGINS_SUBFOLDER_SPEC,
+    );
 
-    expect(getObjects(files)).toMatchObject([{fileRef: getTarget(WIDGET_TARGET).productReference}]);
+    expect(getObjects(files)).toMatchObject([
+      {fileRef: getTarget(WIDGET_TARGET).productReference},
+    ]);
   });
 
   test('is embedded before the bundle script, which avoids a build cycle', () => {
     const phaseNames = phases.map(({name}) => name);
-    const scriptIndex = phaseNames.indexOf('Bundle React Native code and images');
+    const scriptIndex = phaseNames.indexOf(
+      'Bundle React Native code and images',
+    );
 
-    expect(phaseNames.slice(0, scriptIndex)).toContain('Embed Foundation Extensions');
+    expect(phaseNames.slice(0, scriptIndex)).toContain(
+      'Embed Foundation Extensions',
+    );
   });
 
   test('declares the WidgetKit extension point', () => {
-    expect(parsePlistFile('ios/WhichbackWidget/Info.plist').NSExtension).toEqual({
+    expect(
+      parsePlistFile('ios/WhichbackWidget/Info.plist').NSExtension,
+    ).toEqual({
       NSExtensionPointIdentifier: 'com.apple.widgetkit-extension',
     });
   });

@@ -3,26 +3,53 @@ import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-import {CODEGEN_CONFIG, getTurboModules, PROJECT_DIRECTORY, readProjectFile} from '../contracts';
-import {findCaptures} from './iosFiles';
+import {
+  CODEGEN_CONFIG,
+  getTurboModules,
+  PROJECT_DIRECTORY,
+  readProjectFile,
+} from '../contracts';
+import {findCaptures, listIosFiles} from './iosFiles';
 
 const SPEC_HEADER_PATH = `${CODEGEN_CONFIG.name}/${CODEGEN_CONFIG.name}.h`;
 
 function generateSpecHeader() {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'whichback-codegen-'));
+  const outputDirectory = mkdtempSync(
+    path.join(tmpdir(), 'whichback-codegen-'),
+  );
   try {
-    execFileSync('npx', ['react-native', 'codegen', '--platform', 'ios', '--outputPath', outputDirectory], {
-      cwd: PROJECT_DIRECTORY,
-      stdio: 'pipe',
-    });
-    return readFileSync(path.join(outputDirectory, 'build/generated/ios/ReactCodegen', SPEC_HEADER_PATH), 'utf8');
+    execFileSync(
+      'npx',
+      [
+        'react-native',
+        'codegen',
+        '--platform',
+        'ios',
+        '--outputPath',
+        outputDirectory,
+      ],
+      {
+        cwd: PROJECT_DIRECTORY,
+        stdio: 'pipe',
+      },
+    );
+    return readFileSync(
+      path.join(
+        outputDirectory,
+        'build/generated/ios/ReactCodegen',
+        SPEC_HEADER_PATH,
+      ),
+      'utf8',
+    );
   } finally {
     rmSync(outputDirectory, {recursive: true});
   }
 }
 
 function findMethodSignatures(source) {
-  return findCaptures(source, /^- \(void\)([^;{]+)/gm).map(signature => signature.trim().replace(/\s+/g, ' '));
+  return findCaptures(source, /^- \(void\)([^;{]+)/gm).map(signature =>
+    signature.trim().replace(/\s+/g, ' '),
+  );
 }
 
 /** `[Receiver write:text completion:block]` gives `write:completion:`. */
@@ -39,7 +66,20 @@ beforeAll(() => {
 });
 
 test('the modules import the header that codegen writes', () => {
-  expect(readProjectFile('ios/Whichback/Modules/ModuleSupport.h')).toContain(`#import <${SPEC_HEADER_PATH}>`);
+  expect(readProjectFile('ios/Whichback/Modules/ModuleSupport.h')).toContain(
+    `#import <${SPEC_HEADER_PATH}>`,
+  );
+});
+
+// The modules import Whichback-Swift.h, which declares every other class.
+test('Swift subclasses of React Native classes are private', () => {
+  const declarations = listIosFiles(/\.swift$/).flatMap(filePath =>
+    findCaptures(readProjectFile(filePath), /^(.*class \w+: RCT\w+)/gm),
+  );
+
+  expect(
+    declarations.filter(declaration => !declaration.startsWith('private ')),
+  ).toEqual([]);
 });
 
 describe.each(getTurboModules())('$name', ({name}) => {
@@ -57,14 +97,20 @@ describe.each(getTurboModules())('$name', ({name}) => {
   });
 
   test('implements the methods that codegen declares', () => {
-    const [protocol] = specHeader.split(`@protocol ${name}Spec `)[1].split('@end');
+    const [protocol] = specHeader
+      .split(`@protocol ${name}Spec `)[1]
+      .split('@end');
 
-    expect(findMethodSignatures(providerSource)).toEqual(findMethodSignatures(protocol));
+    expect(findMethodSignatures(providerSource)).toEqual(
+      findMethodSignatures(protocol),
+    );
   });
 
   test('sends the selectors that its Swift class exposes', () => {
     const swiftSource = readProjectFile(`${directory}/${swiftClass}.swift`);
 
-    expect(findSentSelectors(providerSource, swiftClass)).toEqual(findCaptures(swiftSource, /@objc\((.+)\)/g));
+    expect(findSentSelectors(providerSource, swiftClass)).toEqual(
+      findCaptures(swiftSource, /@objc\((.+)\)/g),
+    );
   });
 });

@@ -5,7 +5,9 @@ import {readProjectFile} from '../contracts';
 
 export const CONFIGURATIONS = ['Debug', 'Release'];
 
-const projectFile = parse(readProjectFile('ios/Whichback.xcodeproj/project.pbxproj'));
+const projectFile = parse(
+  readProjectFile('ios/Whichback.xcodeproj/project.pbxproj'),
+);
 
 export const objectsById = projectFile.objects;
 export const project = objectsById[projectFile.rootObject];
@@ -23,7 +25,10 @@ function resolvePath(id: string): string {
   const parentId = Object.keys(objectsById).find(candidateId =>
     objectsById[candidateId].children?.includes(id),
   );
-  return path.join(parentId ? resolvePath(parentId) : 'ios', objectsById[id].path ?? '');
+  return path.join(
+    parentId ? resolvePath(parentId) : 'ios',
+    objectsById[id].path ?? '',
+  );
 }
 
 /** A localised resource gives one path for each language. */
@@ -37,7 +42,10 @@ export function listPhaseFiles(targetName: string, phaseType: string) {
 
 /** The project's settings, overridden by the target's. */
 export function getBuildSettings(targetName: string, configuration: string) {
-  const [projectSettings, targetSettings] = [project, getTarget(targetName)].map(
+  const [projectSettings, targetSettings] = [
+    project,
+    getTarget(targetName),
+  ].map(
     ({buildConfigurationList}) =>
       getObjects(objectsById[buildConfigurationList].buildConfigurations).find(
         ({name}) => name === configuration,
