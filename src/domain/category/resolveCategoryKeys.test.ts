@@ -157,3 +157,10 @@ describe('resolveCategoryKeys', () => {
     expect(resolveCategoryKeys('taxi, '.repeat(1000))).toEqual([]);
   });
 });
+
+it.each(['Shopping', 'Orders', 'Заказы', 'Карта'])(
+  'does not take the vague name %j for a base rate',
+  name => {
+    expect(resolveCategoryKeys(name)).toEqual([]);
+  },
+);

@@ -41,12 +41,19 @@ describe("a merchant's own offer", () => {
     expect(rankRows('дом', [['A', 'Твой Дом', 10]]).bestMatch).toBeNull();
   });
 
-  it('is listed but not best when it covers only a part of the merchant', () => {
-    expect(rankRows('Costco', [['A', 'Gas at Costco', 5]])).toMatchObject({
-      bestMatch: null,
-      matches: [{matchReason: 'similarName'}],
-    });
-  });
+  it.each([
+    ['Costco', 'Gas at Costco'],
+    ['Дикси', 'Дикси Доставка'],
+    ['Tesco', 'Tesco online'],
+  ])(
+    'is listed but not best for %j when it covers only a part, as %j does',
+    (query, name) => {
+      expect(rankRows(query, [['A', name, 5]])).toMatchObject({
+        bestMatch: null,
+        matches: [{matchReason: 'similarName'}],
+      });
+    },
+  );
 
   it("competes without codes against a category that lists the merchant's code", () => {
     const {bestMatch} = rankRows(

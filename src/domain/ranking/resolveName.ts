@@ -25,6 +25,9 @@ import {
 /** A capitalised word after the first, as in "Аптека Вита". */
 const PROPER_NOUN = /\P{L}\p{Lu}/u;
 
+/** Words that limit a merchant's offer to orders placed outside its shops. */
+const REMOTE_ORDER_WORD = /^(?:online|delivery|онлайн|доставк.)$/;
+
 /** The letters that a word keeps in every case: "Лента", "в Ленте". */
 const UNINFLECTED_PREFIX_LENGTH = 3;
 
@@ -147,10 +150,13 @@ function isNarrowerThan(
   const merchantWords = merchants
     .flatMap(({spellings}) => spellings)
     .flatMap(splitIntoWords);
+  const otherWords = splitIntoWords(name).filter(
+    word => !merchantWords.includes(word),
+  );
   return (
     isPortalLimited ||
-    splitIntoWords(name)
-      .filter(word => !merchantWords.includes(word))
+    otherWords.some(word => REMOTE_ORDER_WORD.test(word)) ||
+    otherWords
       .flatMap(word => findInflectedTerm([word]) ?? [])
       .some(term => !term.keys.some(key => coveredKeys.includes(key)))
   );
