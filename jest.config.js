@@ -20,6 +20,10 @@ module.exports = {
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
+  moduleNameMapper: {
+    // The entry point that Metro uses.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+  },
   transform: {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },

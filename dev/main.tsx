@@ -1,0 +1,16 @@
+import './preview.css';
+
+import {createRoot} from 'react-dom/client';
+
+import {App} from '../src/App';
+import {enableTouchDrag} from './enableTouchDrag';
+import {setUpScenario} from './setUpScenario';
+
+const rootElement = document.getElementById('root');
+if (!rootElement) {
+  throw new Error('index.html has no element with the id "root".');
+}
+
+enableTouchDrag();
+const services = await setUpScenario(new URLSearchParams(location.search));
+createRoot(rootElement).render(<App services={services} />);
