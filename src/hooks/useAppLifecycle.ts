@@ -11,7 +11,9 @@ const CLOCK_SYNC_INTERVAL_MS = 5000;
 export function useAppLifecycle() {
   const {load, syncWithClock, refreshWidgets} = useActions();
   const language = useAppStore(state => state.language);
-  const hasWidgetError = useAppStore(state => state.hasWidgetError);
+  const unwrittenSnapshot = useAppStore(state =>
+    state.hasWidgetError ? state.widgetSnapshot : null,
+  );
   const showToast = useShowToast();
 
   useEffect(() => {
@@ -38,11 +40,11 @@ export function useAppLifecycle() {
   }, [syncWithClock]);
 
   useEffect(() => {
-    if (hasWidgetError) {
+    if (unwrittenSnapshot) {
       showToast(i18n.t('common.errors.saveFailed'), {
         label: i18n.t('common.retry'),
         onPress: refreshWidgets,
       });
     }
-  }, [hasWidgetError, refreshWidgets, showToast]);
+  }, [unwrittenSnapshot, refreshWidgets, showToast]);
 }
