@@ -5,6 +5,7 @@ export const lightColors = {
   surfaceSelected: '#FFFFFF',
   divider: '#ECECF3',
   outline: '#8685A0',
+  cardOutline: 'rgba(134, 133, 160, 0.45)',
   backdrop: 'rgba(12, 11, 32, 0.5)',
   text: '#1B1A38',
   textSecondary: '#5E5D7A',

@@ -3,6 +3,8 @@ export const spacing = {
   page: 16,
   /** Between panels. */
   gap: 12,
+  /** Inside a hero panel. */
+  hero: 20,
 };
 
 export const radii = {

@@ -31,7 +31,7 @@ export function CardSurface({
     <View
       style={[
         styles.surface,
-        {backgroundColor: color, borderColor: colors.outline},
+        {backgroundColor: color, borderColor: colors.cardOutline},
         isOutlined && styles.outlined,
         style,
       ]}

@@ -21,7 +21,7 @@ export function CardFace({card}: CardFaceProps) {
       patternRadius={156}
       style={styles.face}>
       <View style={styles.row}>
-        <Text variant="rowTitle" numberOfLines={2} style={textStyle}>
+        <Text variant="rowTitle" numberOfLines={4} style={textStyle}>
           {card.bank}
         </Text>
         <Icon name="contactless-payment" size={28} style={textStyle} />

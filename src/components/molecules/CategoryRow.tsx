@@ -9,14 +9,16 @@ import {ListRow} from './ListRow';
 
 interface CategoryRowProps {
   category: CashbackCategory;
+  /** Precedes the category's status, code count and note. */
+  detail?: string | null;
   onPress?: () => void;
 }
 
-export function CategoryRow({category, onPress}: CategoryRowProps) {
+export function CategoryRow({category, detail, onPress}: CategoryRowProps) {
   const {t} = useTranslation();
   const {name, percent} = category;
   const isActive = category.status === 'active';
-  const description = describeCategory(category, t);
+  const description = joinDetails(detail, describeCategory(category, t));
   return (
     <ListRow
       title={name}

@@ -3,21 +3,30 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {spacing} from '@theme/metrics';
 
-/** One row of chips that scrolls from edge to edge of the screen. */
-export function ChipScroller({children}: {children: ReactNode}) {
+interface ChipScrollerProps {
+  /** The horizontal padding of the parent. */
+  inset?: number;
+  children: ReactNode;
+}
+
+/** One row of chips that scrolls from edge to edge of its parent. */
+export function ChipScroller({
+  inset = spacing.page,
+  children,
+}: ChipScrollerProps) {
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.content}>
+      style={[styles.scroller, {marginHorizontal: -inset}]}
+      contentContainerStyle={[styles.content, {paddingHorizontal: inset}]}>
       {children}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: {flexGrow: 0, marginHorizontal: -spacing.page},
-  content: {gap: 8, paddingHorizontal: spacing.page},
+  scroller: {flexGrow: 0},
+  content: {gap: 8},
 });

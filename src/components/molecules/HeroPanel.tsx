@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {radii, shadows} from '@theme/metrics';
+import {radii, shadows, spacing} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import {Text} from '../atoms/Text';
 
@@ -26,7 +26,7 @@ export function HeroPanel({overline, children}: HeroPanelProps) {
 const styles = StyleSheet.create({
   panel: {
     gap: 8,
-    padding: 20,
+    padding: spacing.hero,
     borderRadius: radii.panel,
     boxShadow: shadows.raised,
   },

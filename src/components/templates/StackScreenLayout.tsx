@@ -49,7 +49,7 @@ export function StackScreenLayout({
         <Text
           role="heading"
           variant="heading"
-          numberOfLines={2}
+
           maxFontSizeMultiplier={1.5}
           style={styles.title}>
           {title}
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.gap,
     paddingBottom: 8,
   },
-  title: {flex: 1},
+  title: {flex: 1, marginRight: 4},
   content: {
     flexGrow: 1,
     gap: spacing.gap,

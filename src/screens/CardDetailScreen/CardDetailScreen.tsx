@@ -13,6 +13,9 @@ import type {StackScreenProps} from '@navigation/routes';
 import {EditableCategoryRow} from './partials/EditableCategoryRow';
 import {useCardDetailScreen} from './useCardDetailScreen';
 
+/** A longer name would fill the header, and the card's face already shows it. */
+const MAX_TITLE_LENGTH = 20;
+
 export function CardDetailScreen({
   navigation,
   route,
@@ -27,7 +30,11 @@ export function CardDetailScreen({
   }
   return (
     <StackScreenLayout
-      title={card.name}
+      title={
+        card.name.length > MAX_TITLE_LENGTH
+          ? t('cards.detail.title')
+          : card.name
+      }
       headerAction={
         <TextButton
           label={t('cards.detail.edit')}

@@ -72,6 +72,8 @@ export function CategoryEditScreen({
           name="note"
           label={t('common.note')}
           placeholder={t('categoryEdit.notePlaceholder')}
+          multiline
+          submitBehavior="blurAndSubmit"
           enterKeyHint="done"
         />
       </FormProvider>

@@ -30,7 +30,14 @@ export function EditableCategoryRow({category}: {category: CashbackCategory}) {
   return (
     <View style={styles.row}>
       <View style={styles.category}>
-        <CategoryRow category={category} onPress={editCategory} />
+        <CategoryRow
+          category={category}
+          detail={
+            seriesEndMonth &&
+            t('common.series.through', {month: seriesEndMonth})
+          }
+          onPress={editCategory}
+        />
       </View>
       <IconButton
         label={t('common.moreActions', {name})}

@@ -9,14 +9,14 @@ import {shadows} from '@theme/metrics';
 const LAYERS = [
   {
     color: '#0B7260',
-    percent: 3,
+
     translateX: -26,
     translateY: -12,
     rotate: '-14deg',
   },
   {
     color: '#B8400F',
-    percent: 5,
+
     translateX: -2,
     translateY: -8,
     rotate: '-3deg',
@@ -37,7 +37,9 @@ export function CardStackIllustration() {
             {transform: [{translateX}, {translateY}, {rotate}]},
           ]}>
           <Icon name="contactless-payment" size={24} color="onBrand" />
-          <PercentText percent={percent} variant="title" color="accent" />
+          {percent && (
+            <PercentText percent={percent} variant="title" color="accent" />
+          )}
         </CardSurface>
       ))}
     </View>

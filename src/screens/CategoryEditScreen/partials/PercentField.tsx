@@ -6,9 +6,11 @@ import {Chip} from '@components/atoms/Chip';
 import {FieldError} from '@components/atoms/FieldError';
 import {InlineInput} from '@components/atoms/InlineInput';
 import {Text} from '@components/atoms/Text';
+import {ChipScroller} from '@components/molecules/ChipScroller';
 import {HeroPanel} from '@components/molecules/HeroPanel';
 import {useCard} from '@hooks/useCard';
 import {joinDetails} from '@i18n/descriptions';
+import {spacing} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import type {CategoryFields} from '../categoryFields';
 
@@ -58,7 +60,7 @@ export function PercentField({cardId}: {cardId: string}) {
       {errorMessage !== undefined && (
         <FieldError message={errorMessage} color="onBrandError" />
       )}
-      <View style={styles.chips}>
+      <ChipScroller inset={spacing.hero}>
         {QUICK_PERCENTS.map(percent => (
           <Chip
             key={percent}
@@ -68,7 +70,7 @@ export function PercentField({cardId}: {cardId: string}) {
             onPress={() => field.onChange(percent)}
           />
         ))}
-      </View>
+      </ChipScroller>
     </HeroPanel>
   );
 }
@@ -76,5 +78,4 @@ export function PercentField({cardId}: {cardId: string}) {
 const styles = StyleSheet.create({
   signRow: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
   invisible: {opacity: 0, letterSpacing: 0},
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
 });

@@ -1,0 +1,35 @@
+import {expect, type Page, test as baseTest} from '@playwright/test';
+
+/** Fails a test that logs a console error or sends a request to another origin. */
+export const test = baseTest.extend({
+  page: async ({page, context, baseURL}, runTest) => {
+    const problems: string[] = [];
+    page.on('pageerror', error =>
+      problems.push(`Uncaught error: ${error.message}`),
+    );
+    page.on('console', message => {
+      if (message.type() === 'error') {
+        problems.push(`Console error: ${message.text()}`);
+      }
+    });
+    await context.route(
+      url => url.origin !== new URL(baseURL).origin,
+      route => {
+        problems.push(`External request: ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+
+    await runTest(page);
+
+    expect(problems).toEqual([]);
+  },
+});
+
+export async function openScenario(
+  page: Page,
+  scenario: string,
+  today = '2027-03-15',
+) {
+  await page.goto(`/?scenario=${scenario}&today=${today}`);
+}
