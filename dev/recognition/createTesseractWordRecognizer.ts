@@ -2,7 +2,7 @@ import Tesseract from 'tesseract.js';
 
 import type {WordRecognizer} from '@services/TextRecognizer/WordRecognizer';
 import type {RecognitionPass} from '@domain/screenshot/recognition/recognitionPass';
-import type {Word} from '@domain/screenshot/recognition/word';
+import type {Word} from '@domain/screenshot/geometry/word';
 import {type GrayImage, removeBackground} from './removeBackground';
 
 export interface RgbaImage {

@@ -2,7 +2,8 @@ import {type Box, getCenterX, isSameRow} from './geometry/box';
 import {linkIntoChains} from './geometry/neighbors';
 import {analyzeLayout} from './layout/analyzeLayout';
 import type {Label} from './layout/buildLabels';
-import type {Word} from './recognition/word';
+import type {Word} from './geometry/word';
+import {introducesList} from './text/applyListRates';
 import {CELL_SEPARATOR} from './text/parseLine';
 
 /**
@@ -17,7 +18,7 @@ export function groupWordsIntoLines(words: readonly Word[]): string[] {
       line: formatLine([pairing.name, pairing.rate]),
     })),
     ...unpairedLabels
-      .filter(label => label.kind !== 'rate')
+      .filter(label => label.kind !== 'rate' || introducesList(label.text))
       .map(label => ({...label, line: formatLine([label])})),
   ];
   return linkIntoChains(rows, isNextInRow)

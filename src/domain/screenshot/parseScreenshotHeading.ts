@@ -1,5 +1,6 @@
 import {normalizeText} from '../text/normalizeText';
-import {compileWords, MONTHS, REWARD} from './text/vocabulary';
+import {CELL_SEPARATOR} from './text/parseLine';
+import {compileWords, MONTH, MONTHS, REWARD} from './text/vocabulary';
 
 export interface ScreenshotHeading {
   /** From 1 to 12. Null when the screen names no month, or a longer period. */
@@ -10,10 +11,10 @@ export interface ScreenshotHeading {
 }
 
 const MONTH_PATTERNS = MONTHS.map(compileWords);
-const MONTH = `(?:${MONTHS.join('|')})`;
+
 /** A deadline or a payout date, which may lie outside the month of the offers. */
 const DATE = compileWords(
-  `\\d(?:st|nd|rd|th)? ${MONTH}|${MONTH}\\.? \\d{1,2}(?:st|nd|rd|th)?(?![\\d%])`,
+  `\\d(?:st|nd|rd|th)? (?:${MONTH})|(?:${MONTH})\\.? \\d{1,2}(?:st|nd|rd|th)?(?![\\d%])`,
 );
 const WHOLE_MONTH =
   /(?<!\d)1(?: \p{L}+)? ?(?:[-–—]|по|to) ?(?:\p{L}+ )?[23]\d/u;
@@ -34,14 +35,18 @@ const COUNT = `([1-9]\\d?(?![\\d.,]* ?%|\\d)|${NUMERALS.join('|')})`;
 const SELECTION_LIMITS = [
   `(?:selected|chosen|выбран[оаы]):? \\d+ (?:of|из) ${COUNT}`,
   `\\d of ${COUNT} (?:selected|chosen)`,
-  `(?:choose|select|pick|выбери(?:те)?|выбрать)(?: (?:up to|any|your|до|еще|любые))* ${COUNT}(?! ${MONTH})`,
+  `(?:choose|select|pick|выбери(?:те)?|выбрать)(?: (?:up to|any|your|до|еще|любые))* ${COUNT}(?! (?:${MONTH}))`,
 ].map(compileWords);
 
 /** Reads the month that a screen's offers are for, and its "Choose 3". */
 export function parseScreenshotHeading(
   lines: readonly string[],
 ): ScreenshotHeading {
-  const texts = lines.flatMap(line => line.split(' · ')).map(normalizeText);
+  const texts = lines
+    // A month in a row is part of a name: "5% Аптека Апрель".
+    .filter(line => !line.includes('%') || TITLE_WORD.test(line))
+    .flatMap(line => line.split(CELL_SEPARATOR))
+    .map(normalizeText);
   const monthTexts = texts.filter(namesOneMonth);
   const monthText =
     monthTexts.find(text => TITLE_WORD.test(text)) ?? monthTexts[0] ?? '';

@@ -1,17 +1,18 @@
 import {isPortalLimitedName} from '../category/isPortalLimitedName';
+import {MAX_NAME_LENGTH} from '../userData/limits';
 import type {ImportCandidate} from './importCandidate';
 import {mergeImportCandidates} from './mergeImportCandidates';
+import {applyListRates} from './text/applyListRates';
 import {cleanName} from './text/cleanName';
 import {correctLookalikes} from './text/correctLookalikes';
 import {MAX_SENTENCE_LENGTH} from './text/extractName';
 import {joinWrappedLines} from './text/joinWrappedLines';
 import {nameBareRates} from './text/nameBareRates';
-import {type Offer, parseLine} from './text/parseLine';
+import {getFirstCell, type Offer, parseLine} from './text/parseLine';
 import {NAME_SCORES, scoreName} from './text/scoreName';
 import {removeStatusBarLines} from './text/statusBar';
 import {startsInLowerCase} from './text/wrapping';
 
-const MAX_NAME_LENGTH = 40;
 /** A symbol inside a word shows that the word was misread. */
 const GARBLED_WORD = /\p{L}[№$@#\\|{}[\]<>=_~^]+\p{L}/u;
 
@@ -30,7 +31,7 @@ export function parseScreenshotLines(
     offers: parseLine(text),
   }));
   return mergeImportCandidates(
-    nameBareRates(parsedLines).map(({text, offers}) =>
+    applyListRates(nameBareRates(parsedLines)).map(({text, offers}) =>
       offers.length > 0 ? offers.flatMap(convertOffer) : convertOtherText(text),
     ),
   );
@@ -64,7 +65,7 @@ function convertOffer({name, rate, isCashback}: Offer): ImportCandidate[] {
 }
 
 function convertOtherText(text: string): ImportCandidate[] {
-  const name = cleanName(text.slice(0, MAX_SENTENCE_LENGTH));
+  const name = cleanName(getFirstCell(text).slice(0, MAX_SENTENCE_LENGTH));
   if (!/\p{L}\S\p{L}/u.test(name)) {
     return [];
   }

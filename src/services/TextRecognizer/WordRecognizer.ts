@@ -2,7 +2,7 @@ import type {
   ImageSize,
   RecognitionPass,
 } from '@domain/screenshot/recognition/recognitionPass';
-import type {Word} from '@domain/screenshot/recognition/word';
+import type {Word} from '@domain/screenshot/geometry/word';
 
 export interface ImageInfo extends ImageSize {
   byteCount: number;

@@ -1,10 +1,12 @@
+import type {Word} from '@domain/screenshot/geometry/word';
+import {
+  createReadings,
+  type Reading,
+} from '@domain/screenshot/recognition/createReadings';
 import {mergeReadings} from '@domain/screenshot/recognition/mergeReadings';
 import {planPagePasses} from '@domain/screenshot/recognition/planPagePasses';
-import {
-  mapWordsToImage,
-  type RecognitionPass,
-} from '@domain/screenshot/recognition/recognitionPass';
-import type {Word} from '@domain/screenshot/recognition/word';
+import {planRetryPasses} from '@domain/screenshot/recognition/planRetryPasses';
+import type {RecognitionPass} from '@domain/screenshot/recognition/recognitionPass';
 import type {WordRecognizer} from './WordRecognizer';
 
 const MAX_IMAGE_BYTE_COUNT = 20 * 1024 * 1024;
@@ -25,16 +27,17 @@ export async function recognizeImageWords(
     );
   }
 
-  const readings: Word[] = [];
+  const readings: Reading[] = [];
   async function runPasses(passes: readonly RecognitionPass[]): Promise<void> {
     for (const pass of passes) {
       throwIfAborted(signal);
       const words = await recognizer.recognizeWords(uri, pass);
-      readings.push(...mapWordsToImage(words, pass, image));
+      readings.push(...createReadings(words, pass, image));
     }
   }
 
   await runPasses(planPagePasses(image));
+  await runPasses(planRetryPasses(readings, image));
   throwIfAborted(signal);
   return mergeReadings(readings);
 }

@@ -21,6 +21,7 @@ export interface Paragraph extends TextBlock {
   kind: 'rate' | 'offer' | 'text';
   name: string;
   nameScore: number;
+  lines: readonly TextBlock[];
 }
 
 const MAX_LINE_GAP_EM = 0.95;
@@ -29,28 +30,26 @@ const MIN_FONT_SIZE_RATIOS = {certain: 0.75, likely: 0.87, possible: 0.93};
 
 /** Joins the `phrases` of each wrapped name or sentence. */
 export function buildParagraphs(phrases: readonly TextBlock[]): Paragraph[] {
-  return linkIntoChains(phrases.map(classifyBlock), isContinuation).map(
-    joinLines,
-  );
+  return linkIntoChains(
+    phrases.map(phrase => createParagraph([phrase])),
+    isContinuation,
+  ).map(lines => (lines.length > 1 ? createParagraph(lines) : lines[0]));
 }
 
-function classifyBlock(block: TextBlock): Paragraph {
-  const offers = parseLine(block.text);
-  const name = offers[0]?.name ?? extractName(block.text);
+function createParagraph(lines: Chain<TextBlock>): Paragraph {
+  const text = lines.map(line => line.text).reduce(joinWrappedText);
+  const offers = parseLine(text);
+  const name = offers[0]?.name ?? extractName(text);
   const rateKind = isBareRate(offers) ? 'rate' : 'offer';
-  const kind = offers.length > 0 ? rateKind : 'text';
-  return {...block, kind, name, nameScore: scoreName(name)};
-}
-
-function joinLines(lines: Chain<Paragraph>): Paragraph {
-  if (lines.length === 1) {
-    return lines[0];
-  }
-  return classifyBlock({
-    ...lines[0],
+  return {
     ...uniteBoxes(lines),
-    text: lines.map(line => line.text).reduce(joinWrappedText),
-  });
+    text,
+    fontSize: lines[0].fontSize,
+    kind: offers.length > 0 ? rateKind : 'text',
+    name,
+    nameScore: scoreName(name),
+    lines,
+  };
 }
 
 function isContinuation(

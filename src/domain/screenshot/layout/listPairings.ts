@@ -2,6 +2,7 @@ import {
   type Box,
   getCenterX,
   getCenterY,
+  getHorizontalGap,
   getRight,
   getVerticalGap,
   isSameRow,
@@ -30,6 +31,7 @@ const HALF_WEIGHT_GAP_EM = 4;
 /** Lists put a name and its rate at opposite ends of a row, so distance counts little there. */
 const MIN_ROW_WEIGHT = 0.8;
 const UNALIGNED_WEIGHT = 0.6;
+const SIDEWAYS_GAP_WEIGHT = 0.2;
 
 /** Pairs each rate that has no name with the nearest name in every direction. */
 export function listPairings(labels: readonly Label[]): Pairing[] {
@@ -39,9 +41,9 @@ export function listPairings(labels: readonly Label[]): Pairing[] {
   return listNeighbors(ratesAndNames)
     .filter(([label]) => label.kind === 'rate')
     .flatMap(([rate, neighbors]) =>
-      [...findNearestLabels(rate, neighbors)]
-        .filter(([, label]) => label.kind === 'text')
-        .map(([direction, name]) => ({
+      findNearestLabels(rate, neighbors)
+        .filter(({name}) => name.kind === 'text')
+        .map(({direction, name}) => ({
           ...uniteBoxes([rate, name]),
           rate,
           name,
@@ -51,21 +53,23 @@ export function listPairings(labels: readonly Label[]): Pairing[] {
     );
 }
 
+/** A badge in a tile's corner is diagonal to its name, so diagonal labels do not hide others or the reverse. */
 function findNearestLabels(
   rate: Label,
   neighbors: readonly Label[],
-): Map<Direction, Label> {
-  const labelByDirection = new Map<Direction, Label>();
+): Pick<Pairing, 'name' | 'direction'>[] {
+  const labelBySector = new Map<string, Pick<Pairing, 'name' | 'direction'>>();
   const nearestFirst = [...neighbors].sort(
     (first, second) => getDistance(rate, first) - getDistance(rate, second),
   );
-  for (const label of nearestFirst) {
-    const direction = getDirection(rate, label);
-    if (direction && !labelByDirection.has(direction)) {
-      labelByDirection.set(direction, label);
+  for (const name of nearestFirst) {
+    const direction = getDirection(rate, name);
+    const sector = `${direction} ${getHorizontalGap(rate, name) > 0}`;
+    if (direction && !labelBySector.has(sector)) {
+      labelBySector.set(sector, {name, direction});
     }
   }
-  return labelByDirection;
+  return [...labelBySector.values()];
 }
 
 /** Returns null when `label` cannot be in the row or tile of `rate`. */
@@ -88,5 +92,7 @@ function weighPosition(rate: Label, name: Label): number {
     return Math.max(MIN_ROW_WEIGHT, weighGap(getDistance(rate, name)));
   }
   const alignmentWeight = isAligned(name, rate) ? 1 : UNALIGNED_WEIGHT;
-  return alignmentWeight * weighGap(getVerticalGap(rate, name));
+  const sidewaysGap =
+    SIDEWAYS_GAP_WEIGHT * Math.max(0, getHorizontalGap(rate, name));
+  return alignmentWeight * weighGap(getVerticalGap(rate, name) + sidewaysGap);
 }

@@ -1,58 +1,59 @@
 import {countAlphanumerics} from '../text/cleanName';
 import {isKnownName} from '../text/knownNames';
 import {compileWords, CONNECTIVE} from '../text/vocabulary';
-import {getFontSizeRatio, type TextBlock} from './textBlock';
+import {estimateFontSize} from '../geometry/estimateFontSize';
+import type {Word} from '../geometry/word';
 
 const MAX_ICON_CHARACTER_COUNT = 3;
-const MIN_FONT_SIZE_RATIO = 0.7;
-const SHORT_WORD = compileWords(`^(?:${CONNECTIVE}|up|&)$`);
-const SHORT_NAME = /^(?:\p{Lu}[\p{Lu}\d&/]+|\p{L}\p{Ll}{2})[»,.]?$/u;
+const MAX_FONT_SIZE_RATIO = 1.45;
+const SHORT_WORD = compileWords(`^(?:${CONNECTIVE}|&)$`);
+const SHORT_NAME = /^(?:\p{Lu}[\p{Lu}\d&/]+|\p{Lu}\p{Ll}{2})[»,.]?$/u;
 
 /**
  * Removes the icons, which are read as a few characters, from both ends of a
  * phrase. They differ from short words in size and confidence.
  */
 export function removeIcons(
-  words: readonly TextBlock[],
+  words: readonly Word[],
   confidenceThreshold: number,
-): TextBlock[] {
-  const reference = words.find(isLongWord);
-  const areText = words.map(word => {
-    if (isLongWord(word)) {
-      return true;
-    }
-    const isConfident = word.confidence >= confidenceThreshold;
-    return reference
-      ? isShortWord(word, reference, isConfident)
-      : isShortName(word.text, isConfident);
+): Word[] {
+  const isConfident = (word: Word) => word.confidence >= confidenceThreshold;
+  const referenceWords = words.some(isLongWord)
+    ? words.filter(isLongWord)
+    : words.filter(isConfident);
+  const isPhrase = isLongWord({
+    text: referenceWords.map(word => word.text).join(''),
   });
+  const maxFontSize = MAX_FONT_SIZE_RATIO * estimateFontSize(referenceWords);
+  const areText = words.map(word =>
+    isPhrase
+      ? isLongWord(word) ||
+        (isShortWord(word.text, isConfident(word)) &&
+          estimateFontSize([word]) <= maxFontSize)
+      : isShortName(word.text, isConfident(word)),
+  );
   return words.slice(areText.indexOf(true), areText.lastIndexOf(true) + 1);
 }
 
-function isLongWord({text}: TextBlock): boolean {
+function isLongWord({text}: Pick<Word, 'text'>): boolean {
   return (
-    text.includes('%') || countAlphanumerics(text) > MAX_ICON_CHARACTER_COUNT
+    /%|\d:\d\d/.test(text) ||
+    countAlphanumerics(text) > MAX_ICON_CHARACTER_COUNT
   );
 }
 
-function isShortWord(
-  word: TextBlock,
-  reference: TextBlock,
-  isConfident: boolean,
-): boolean {
-  if (reference.text === '%' && /\d$/.test(word.text)) {
-    return true;
-  }
-  const isWordLike =
-    SHORT_WORD.test(word.text) ||
-    SHORT_NAME.test(word.text) ||
-    (isConfident && countAlphanumerics(word.text) > 0);
-  return isWordLike && getFontSizeRatio(word, reference) >= MIN_FONT_SIZE_RATIO;
+function isShortWord(text: string, isConfident: boolean): boolean {
+  return (
+    SHORT_WORD.test(text) ||
+    SHORT_NAME.test(text) ||
+    (isConfident && countAlphanumerics(text) > 0)
+  );
 }
 
 function isShortName(text: string, isConfident: boolean): boolean {
   return (
     /^(?:до|up|to|и)$/i.test(text) ||
-    (SHORT_NAME.test(text) && (isConfident || isKnownName(text)))
+    (isConfident && SHORT_NAME.test(text)) ||
+    (/^\p{Lu}../u.test(text) && isKnownName(text))
   );
 }

@@ -11,8 +11,6 @@ export interface TextBlock extends Box {
   text: string;
   /** Estimated, in pixels. Distances named "em" are multiples of it. */
   fontSize: number;
-  /** Of the least confident word. */
-  confidence: number;
 }
 
 const ALIGNMENT_TOLERANCE_EM = 0.5;

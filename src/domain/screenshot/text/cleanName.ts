@@ -3,15 +3,17 @@ import {compileWords, CONNECTIVE} from './vocabulary';
 
 const EDGE_PUNCTUATION = /^[^\p{L}\p{N}«"“]+|[^\p{L}\p{N}+)»"”]+$/gu;
 const ENCLOSED_TEXT = /^[«"“]([^«»"“”]*)[»"”]?$|^([^«"“(]*)[»"”)]$/;
-const CONNECTIVE_WORD = compileWords(`^(?:${CONNECTIVE}|up)$`);
+const CONNECTIVE_WORD = compileWords(`^(?:${CONNECTIVE})$`);
 
 /** Removes the characters that icons are read as, and the punctuation and quotes around `text`. */
 export function cleanName(text: string): string {
-  const tokens = text.split(' ');
+  const tokens = text.trim().split(' ');
   const firstIndex = tokens.findIndex(
     (token, index) => !isLeadingIcon(token, tokens[index + 1] ?? ''),
   );
-  const nameTokens = firstIndex < 0 ? [] : tokens.slice(firstIndex);
+  const startsWithNumber = /^ ?\d /.test(text) && isKnownName(text);
+  const nameTokens =
+    firstIndex < 0 ? [] : tokens.slice(startsWithNumber ? 0 : firstIndex);
   while (endsWithIcon(nameTokens)) {
     nameTokens.pop();
   }

@@ -1,15 +1,24 @@
 import {cleanName} from './cleanName';
 import {isKnownName} from './knownNames';
-import {compileWords, LEAD_IN, PURCHASE, REWARD, TERMS} from './vocabulary';
+import {
+  compileWords,
+  LEAD_IN,
+  PURCHASE,
+  REWARD,
+  SUBTITLE_START,
+  TERMS,
+} from './vocabulary';
 
 /** Bounds the time spent on one name, whatever the length of its line. */
 export const MAX_SENTENCE_LENGTH = 240;
 
 const FILLER = `(?:${REWARD}|${LEAD_IN}|back)`;
-const PREPOSITION = '(?:on|at|in|for|with|на|за|во?(?! \\S+[ая]х(?!\\S)))';
+/** "в" stays before an inflected noun, which cannot stand alone: "в аптеках". */
+const PREPOSITION =
+  '(?:on|at|in|for|with|на|за|во?(?! \\S+(?:[аяы]х|е)(?!\\S)))';
 
 const LEADING_FILLER = compileWords(
-  `^${FILLER}(?: ${FILLER})*(?: ${PREPOSITION})?`,
+  `^${FILLER}(?: ${FILLER})*(?: ${PREPOSITION}|[ ,:–—-]+(?:${SUBTITLE_START}) .*)?`,
 );
 const TRAILING_FILLER = compileWords(
   `(?:(?:${FILLER}|and|и) )*(?:${FILLER}|and|и)$|(?<=, )plus$`,
@@ -29,13 +38,20 @@ const TERMS_START = compileWords(TERMS);
 export function extractName(text: string): string {
   const sentence = text.slice(0, MAX_SENTENCE_LENGTH);
   const [subject = ''] = sentence.split(TERMS_START, 1);
+  const name = removeFillers(subject);
+  // The terms may come first: "on up to $1,500 in purchases at Gas Stations".
+  const laterSubject = / at (.+)/.exec(sentence.slice(subject.length))?.[1];
+  return name === '' && laterSubject ? extractName(laterSubject) : name;
+}
+
+function removeFillers(text: string): string {
   return [
     LEADING_FILLER,
     LEADING_PREPOSITION,
     PURCHASES_AT,
     CATEGORY_LABEL,
     TRAILING_FILLER,
-  ].reduce(removeFiller, cleanName(subject));
+  ].reduce(removeFiller, cleanName(text));
 }
 
 function removeFiller(name: string, filler: RegExp): string {

@@ -12,11 +12,14 @@ export interface Rate {
   isNegative: boolean;
 }
 
+/** Stands for a rate whose digits could not be read. */
+export const UNREAD_RATE = '?%';
+
 const UP_TO = /(?<!\p{L})(?:до|up ?to) ?/u;
 const RANGE_START =
   /(?<!\S)(?:\d{1,2}(?:[.,]\d)?%?[-–—]|(?:от|from) \d{1,2}(?:[.,]\d)? ?%? (?:до|to) )/u;
 const SIGN = /(?<!\S)(?:[-−–]|\+ ?)/u;
-const NUMBER = /(?<!\S)(?:\d, \d|\.\d+)|(?<!\d[.,]?)\d+(?:[.,]\d+)*/u;
+const NUMBER = /(?<!\S)(?:\d, \d|\.\d+|\?)|(?<!\d[.,]?)\d+(?:[.,]\d+)*/u;
 const RATE = new RegExp(
   `(${UP_TO.source}|${RANGE_START.source})?(${SIGN.source})?(${NUMBER.source}) ?[%％]`,
   'giu',

@@ -48,6 +48,10 @@ export function parseLine(line: string): Offer[] {
   ];
 }
 
+export function getFirstCell(line: string): string {
+  return line.split(CELL_SEPARATOR, 1).join('');
+}
+
 /** Whether `offers`, the result of `parseLine`, is a rate whose name is elsewhere. */
 export function isBareRate(offers: readonly Offer[]): boolean {
   return offers.length === 1 && offers[0]?.name === '';

@@ -1,10 +1,11 @@
 import {resolveCategoryKeys} from '../../category/resolveCategoryKeys';
 import {extractName} from './extractName';
 import {isKnownName} from './knownNames';
+import {isRecognizedName} from './scoreName';
 import {startsInLowerCase} from './wrapping';
 
 const QUOTED_NAME = /«[^«»]+»/g;
-const LIST_INTRODUCTION = /\b(?:at|on|for|in|with) $/i;
+const TRAILING_PREPOSITION = /\b(?:at|on|for|in|with) $/i;
 const LIST_SEPARATOR = /,? and |, /i;
 
 /**
@@ -17,7 +18,7 @@ export function splitNameList(name: string, sentence: string): string[] {
     return quotedNames.map(extractName);
   }
   const introduction = sentence.slice(0, sentence.indexOf(name));
-  if (!LIST_INTRODUCTION.test(introduction) || isKnownName(name)) {
+  if (!TRAILING_PREPOSITION.test(introduction) || isKnownName(name)) {
     return [name];
   }
   const parts = name.split(LIST_SEPARATOR).map(extractName);
@@ -25,10 +26,7 @@ export function splitNameList(name: string, sentence: string): string[] {
 }
 
 function areSeparateNames(parts: readonly string[]): boolean {
-  const keyLists = parts.map(part => resolveCategoryKeys(part));
-  const knownCount = parts.filter(
-    (part, index) => isKnownName(part) || keyLists[index]?.length,
-  ).length;
+  const knownCount = parts.filter(isRecognizedName).length;
   if (!parts.some(startsInLowerCase)) {
     // "Barnes and Noble" is capitalised like a list, but has no known part.
     return knownCount > 0 || parts.length > 2;
@@ -37,6 +35,7 @@ function areSeparateNames(parts: readonly string[]): boolean {
   const isLabel = parts.every(
     (part, index) => startsInLowerCase(part) === index > 0,
   );
-  const hasOneCategory = new Set(keyLists.map(String)).size === 1;
+  const hasOneCategory =
+    new Set(parts.map(part => resolveCategoryKeys(part).join())).size === 1;
   return !isLabel && !hasOneCategory && knownCount > 1;
 }

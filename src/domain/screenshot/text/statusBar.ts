@@ -1,5 +1,6 @@
 const CLOCK = /^\W{0,3}[012]?\d:[0-5]\d(?!\d)/;
-const STATUS_BAR_ITEM = /\b(?:[012]?\d:[0-5]\d|(?:Vo)?LTE|[345]G)\b/;
+const STATUS_BAR_ITEM =
+  /(?<!(?:до|until|by|at) )\b(?:[012]?\d:[0-5]\d|(?:Vo)?LTE|[345]G)\b/;
 const BATTERY_LEVEL = /^[^\p{L}\d]{0,8}\d{1,3} ?%[^\p{L}\d]{0,8}$/u;
 const MAX_STATUS_BAR_LINE_COUNT = 4;
 

@@ -3,12 +3,13 @@
  * of alternatives separated by "|", in which "…" stands for any word ending.
  */
 
+/** January to December. "APR" and "may" count only where they cannot be the other word. */
 export const MONTHS = [
   'january|jan|январ[ьяе]',
   'february|feb|феврал[ьяе]',
   'march|mar|март[ае]?',
-  'april|апрел[ьяе]|apr(?= \\d{1,2}(?![\\d.%]))',
-  'may(?! [a-z]{2})|may(?= (?:cat|cash|off|rew|bon))|ма[йяе]',
+  'april|апрел[ьяе]|apr(?= \\d+(?![\\d.%]))',
+  'may(?= (?:categor|cash|offers|rewards)|(?! [a-z]))|ма[йяе]',
   'june|jun|июн[ьяе]',
   'july|jul|июл[ьяе]',
   'august|aug|август[ае]?',
@@ -17,11 +18,11 @@ export const MONTHS = [
   'november|nov|ноябр[ьяе]',
   'december|dec|декабр[ьяе]',
 ];
-const MONTH = MONTHS.join('|');
+export const MONTH = MONTHS.join('|');
 
 /** What a rate is paid in. */
 export const REWARD =
-  'cash ?back|bonus|rewards?|points|statement credit|к[еэ]ш-?б[еэ]к…|бонус…|балл(?:ы|ов|ами)|милями|рублями';
+  'cash ?back|bonus|rewards?|points|statement credit|к[еэ]ш-?б[еэ]к…|бонус(?:ы|ов|ами)?|балл(?:ы|ов|ами)|милями|рублями';
 
 /** What leads up to a rate in a sentence. */
 export const LEAD_IN =
@@ -29,11 +30,11 @@ export const LEAD_IN =
 
 /** What is bought, when no category is named. */
 export const PURCHASE =
-  '(?:(?:your|an?|each|every|eligible|qualifying|first|next|single) )*(?:purchases?|orders?)|(?:(?:перв|кажд|следующ|повторн)… )?(?:покупк[иу]|заказы?|оплату)';
+  '(?:(?:your|an?|eligible|qualifying|first|next|single) )*(?:purchases?|orders?)|(?:(?:перв|кажд|следующ|повторн)… )?(?:покупк[иу]|заказы?|оплату)';
 
 /** The start of a cap, period or condition that follows a name. */
 export const TERMS = [
-  '(?:(?:on|for) )?up to|on (?:the|your) first|when|until|after|including|excluding|with activation',
+  '(?:(?:on|for) )?up to|on (?:the|your) first|when|until|after|including|excluding|with activation|spend(?= \\$)',
   '(?:this|each|every|next|per) (?:month|quarter|year)',
   `(?:now )?(?:through|thru|from|in|for|в|на|за) (?:${MONTH})`,
   '(?:до|от|с|по|through|thru) \\d+|при|кроме|если|в (?:этом )?месяце?',
@@ -45,10 +46,10 @@ export const SUBTITLE_START =
 
 /** Found in headings and banners, but not in the name of a category. */
 export const HEADING = [
-  'categor…|calendar|choose|offers?|deals|partners?|refer|invite|quarter|earned',
-  'категори…|выбер…|выгод[аы]|предложени…|акции|партн[её]р…|пригла[сш]…',
+  'categories|category$|^your$|calendar|choose|offers?|deals|partners?|refer|invite|quarter|earned',
+  'категори[ий]|категори[яю]$|^ваши$|выбер…|выгод[аы]|предложени…|акции|партн[её]р…|пригла[сш]…',
   REWARD,
-  MONTH,
+  `(?:^|\\d )(?:${MONTH})|(?:${MONTH}) \\d+`,
 ].join('|');
 
 /** The whole text of a button, tag or tab. */
@@ -57,14 +58,14 @@ export const CONTROL =
 
 /** Marks a percentage as something other than cashback. */
 export const OTHER_PERCENTAGE = [
-  '(?<=% ?)off|discounts?|sale|save(?= (?:up to )?\\d)|скидк…|распродаж…',
-  'ap[ry](?! \\d{1,2}(?![\\d.%]))|interest|savings|deposits?|loans?|mortgage|fees?|годовых|вклад…|ставк[аеи]|остаток|накопительн…|кредит[аыу]?|ипотек…|рассрочк…|комисси…|ндс',
+  '(?<=% ?)off|discounts?(?! stores)|sale|save(?= (?:up to )?\\d)|скидк…|распродаж…',
+  'ap[ry](?! \\d+(?![\\d.%]))|interest|savings|deposits?|loans?|mortgage|fees?|годовых|вклад…|ставк[аеи]|остаток|накопительн…|кредит[аыу]?|ипотек…|рассрочк…|комисси…|ндс',
   'used|completed?|progress|использовано|потрачено|выполнено|battery|заряда?|батаре[яи]',
 ].join('|');
 
 /** Never ends a name, so the name continues on the next line. */
 export const CONNECTIVE =
-  'and|or|at|on|in|for|of|to|the|through|via|и|или|в|во|на|за|для|до|от|по|с|у|через|в категории';
+  'and|or|at|on|in|for|of|up|to|the|through|via|и|или|в|во|на|за|для|до|от|по|с|у|через|в категории';
 
 /** Compiles `pattern` to match whole words in any case. */
 export function compileWords(pattern: string): RegExp {

@@ -1,4 +1,4 @@
-import type {Word} from '../recognition/word';
+import type {Word} from './word';
 
 /** Typical advances of sans-serif typefaces, in em. */
 const ADVANCES: [characters: string, advanceEm: number][] = [

@@ -1,0 +1,95 @@
+import {getCenterX, getRight, isSameRow} from '../geometry/box';
+import {listNeighbors} from '../geometry/neighbors';
+import {isKnownWord} from '../text/knownNames';
+import type {Reading} from './createReadings';
+
+/** The best reading of a word, and what the other passes read there. */
+export interface ReadingGroup {
+  best: Reading;
+  alternatives: Reading[];
+}
+
+const LATIN_LETTER = /[a-z]/i;
+const CYRILLIC_LETTER = /[а-яё]/i;
+const WELL_FORMED_WORD =
+  /^[«"“(]?(?:(?:\p{Lu}?\p{Ll}+|\p{Lu}+|\d+)(?:[-&/.'’](?!$)|[+»"”),.:]{0,2}$))+$/u;
+
+/** Terms of a reading's score, as fractions of the highest confidence. */
+const PAGE_ALPHABET_BONUS = 0.1;
+const KNOWN_WORD_BONUS = 0.3;
+const WELL_FORMED_BONUS = 0.15;
+const RATE_BONUS = 0.6;
+/** A decimal separator, a repeated "1" and an "up to" are often lost and seldom invented. */
+const EASILY_LOST_TEXT = /\d[.,]\d|11|(?:до|to)\d/;
+const EASILY_LOST_TEXT_BONUS = 1;
+
+/** Groups the `readings` of several passes by word and selects the most credible one of each. */
+export function groupReadings(readings: readonly Reading[]): ReadingGroup[] {
+  const alphabet = detectAlphabet(readings);
+  const maxConfidence = readings.reduce(
+    (maximum, reading) => Math.max(maximum, reading.confidence),
+    0,
+  );
+  const groups = listNeighbors(readings).map(([best, neighbors]) => {
+    const alternatives = neighbors.filter(other => isSameWord(best, other));
+    const score =
+      sumVotes(best, alternatives) + maxConfidence * getBonus(best, alphabet);
+    return {best, alternatives, score};
+  });
+
+  const selectedReadings = new Set<Reading>();
+  groups.sort((first, second) => second.score - first.score);
+  for (const {best, alternatives} of groups) {
+    if (!alternatives.some(other => selectedReadings.has(other))) {
+      selectedReadings.add(best);
+    }
+  }
+  return groups.filter(group => selectedReadings.has(group.best));
+}
+
+function isSameWord(first: Reading, second: Reading): boolean {
+  return (
+    first.pass !== second.pass &&
+    isSameRow(first, second) &&
+    (isCoveredBy(first, second) || isCoveredBy(second, first))
+  );
+}
+
+function isCoveredBy(reading: Reading, other: Reading): boolean {
+  const center = getCenterX(reading);
+  return center > other.left && center < getRight(other) + other.spaceWidth;
+}
+
+/** A model that reads the wrong alphabet is seldom very confident, so high confidences decide. */
+function detectAlphabet(readings: readonly Reading[]): RegExp {
+  const sumEvidence = (letter: RegExp) =>
+    readings
+      .filter(({text}) => letter.test(text))
+      .reduce(
+        (sum, {text, confidence}) => sum + text.length * confidence ** 8,
+        0,
+      );
+  return sumEvidence(CYRILLIC_LETTER) > sumEvidence(LATIN_LETTER)
+    ? CYRILLIC_LETTER
+    : LATIN_LETTER;
+}
+
+/** Both models read digits, so passes vote on a percent. A misread word only repeats its error. */
+function sumVotes(reading: Reading, alternatives: readonly Reading[]): number {
+  return alternatives
+    .filter(({percent}) => percent !== null && percent === reading.percent)
+    .reduce((sum, other) => sum + other.confidence / 2, reading.confidence);
+}
+
+function getBonus({text, percent}: Reading, alphabet: RegExp): number {
+  if (percent !== null) {
+    return (
+      RATE_BONUS + (EASILY_LOST_TEXT.test(text) ? EASILY_LOST_TEXT_BONUS : 0)
+    );
+  }
+  return (
+    (alphabet.test(text) ? PAGE_ALPHABET_BONUS : 0) +
+    (WELL_FORMED_WORD.test(text) ? WELL_FORMED_BONUS : 0) +
+    (text.length > 2 && isKnownWord(text) ? KNOWN_WORD_BONUS : 0)
+  );
+}
