@@ -10,7 +10,7 @@ function listNotes(row, context = buildContext(), explanation = undefined) {
 it.each([
   [{cardId: 'other', percent: 3}, {type: 'bestRate'}],
   [{cardId: 'other', percent: 5}, {type: 'sameRate'}],
-  [{cardId: 'other', percent: 7}, {type: 'lowerRate'}],
+  [{cardId: 'other', percent: 7}, {type: 'betterCard'}],
   [{cardId: 'other', percent: 7, month: '2027-02'}, {type: 'bestRate'}],
   [{percent: 5}, {type: 'unchanged'}],
   [{percent: 5, icon: 'star'}, {type: 'unchanged'}],

@@ -1,3 +1,4 @@
+import type {CashbackCategory} from '../../category/category';
 import type {ImportedRow} from '../../category/importCategories';
 import {compareOffer} from '../../ranking/compareOffer';
 import type {ExplainedOffer, OfferReason} from '../../ranking/explainOffers';
@@ -7,6 +8,7 @@ import type {ResolvedRow, ReviewContext} from './resolveRow';
 export type RowNote =
   | OfferReason
   | {type: 'bestRate' | 'rounded' | 'unchanged'}
+  | {type: 'betterCard'; category: CashbackCategory}
   | {type: 'updated'; previousPercent: number};
 
 /** Returns what matters about a valid row. `explanation` comes from "Help me choose". */
@@ -45,9 +47,10 @@ function compareWithOtherCards(
   {otherCardCategories}: ReviewContext,
 ): RowNote {
   const comparison = compareOffer({offer, otherCardCategories});
-  return comparison.type === 'notCovered' || comparison.type === 'higherRate'
-    ? {type: 'bestRate'}
-    : comparison;
+  if (comparison.type === 'lowerRate') {
+    return {type: 'betterCard', category: comparison.category};
+  }
+  return comparison.type === 'sameRate' ? comparison : {type: 'bestRate'};
 }
 
 function isSameOffer(first: Offer, second: Offer): boolean {

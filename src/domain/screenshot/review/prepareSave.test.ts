@@ -1,4 +1,4 @@
-import {buildContext, buildReview} from '@test/reviewFactories';
+import {buildReview} from '@test/reviewFactories';
 import {prepareSave} from './prepareSave';
 import {confirmSelection, editRow, setTargetMonth} from './review';
 import {suggestRows} from './suggestRows';
@@ -98,8 +98,6 @@ describe('selection question', () => {
   });
 
   it('accepts a higher limit given to "Help me choose"', () => {
-    expect(prepareSave(suggestRows(review, 3, buildContext()), []).type).toBe(
-      'save',
-    );
+    expect(prepareSave(suggestRows(review, 3, []), []).type).toBe('save');
   });
 });

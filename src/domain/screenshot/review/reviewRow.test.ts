@@ -34,6 +34,12 @@ it('does not save other text by default', () => {
   expect(listRowsToSave(rows).map(getRowName)).toEqual(['Cafes']);
 });
 
+it('saves other text once it is given a percent', () => {
+  const row = buildReviewRow('Partner offers', {percentText: '5'});
+
+  expect(listRowsToSave([row])).toEqual([row]);
+});
+
 it('does not save a row that was added and left blank', () => {
   const {rows} = addBlankRow(buildReview('Cafes 7%'));
 

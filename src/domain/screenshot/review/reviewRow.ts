@@ -37,8 +37,9 @@ export function getRowPercentText({candidate, edits}: ReviewRow): string {
   return edits.percentText ?? String(candidate.percent ?? '');
 }
 
+/** Typing a percent beside other text checks it, so that it is not left out unnoticed. */
 export function isRowChecked({candidate, edits}: ReviewRow): boolean {
-  return edits.isChecked ?? candidate.selected;
+  return edits.isChecked ?? (candidate.selected || Boolean(edits.percentText));
 }
 
 export function isRowEdited({edits}: ReviewRow): boolean {

@@ -1,12 +1,12 @@
 import {buildCategory} from '@test/factories';
-import {buildContext, buildReview} from '@test/reviewFactories';
+import {buildReview} from '@test/reviewFactories';
 import {editRow, setTargetCard} from './review';
 import {getRowName, listRowsToSave} from './reviewRow';
 import {hasUnusedPicks, suggestRows} from './suggestRows';
 
-const context = buildContext(
+const categories = [
   buildCategory({cardId: 'other', name: 'Hotels', percent: 10}),
-);
+];
 
 function listCheckedNames({rows}) {
   return listRowsToSave(rows).map(getRowName);
@@ -15,7 +15,7 @@ function listCheckedNames({rows}) {
 it('checks only the rows that add most', () => {
   const review = buildReview('Hotels 9%', 'Flowers 5%', 'Groceries 3%');
 
-  expect(listCheckedNames(suggestRows(review, 1, context))).toEqual([
+  expect(listCheckedNames(suggestRows(review, 1, categories))).toEqual([
     'Groceries',
   ]);
 });
@@ -24,10 +24,10 @@ it('reconsiders the rows that a lower limit unchecked', () => {
   const review = suggestRows(
     buildReview('Flowers 5%', 'Groceries 3%'),
     1,
-    context,
+    categories,
   );
 
-  expect(listCheckedNames(suggestRows(review, 2, context))).toEqual([
+  expect(listCheckedNames(suggestRows(review, 2, categories))).toEqual([
     'Flowers',
     'Groceries',
   ]);
@@ -36,7 +36,7 @@ it('reconsiders the rows that a lower limit unchecked', () => {
 it('never checks a discount', () => {
   const review = buildReview('Flowers 5%', 'Groceries 30% off');
 
-  expect(listCheckedNames(suggestRows(review, 2, context))).toEqual([
+  expect(listCheckedNames(suggestRows(review, 2, categories))).toEqual([
     'Flowers',
   ]);
 });
@@ -47,7 +47,7 @@ it('considers other text that the user has checked', () => {
     percentText: '3',
   });
 
-  expect(listCheckedNames(suggestRows(review, 1, context))).toEqual([
+  expect(listCheckedNames(suggestRows(review, 1, categories))).toEqual([
     'Groceries',
   ]);
 });
@@ -56,7 +56,7 @@ it('is dropped when the target card changes', () => {
   const review = suggestRows(
     buildReview('Flowers 5%', 'Groceries 3%'),
     1,
-    context,
+    categories,
   );
 
   expect(setTargetCard(review, 'other').suggestion).toBeNull();
@@ -71,7 +71,7 @@ it.each([
     const {suggestion} = suggestRows(
       buildReview('Hotels 9%', 'Groceries 3%'),
       limit,
-      context,
+      categories,
     );
 
     expect(hasUnusedPicks(suggestion)).toBe(expected);

@@ -1,5 +1,6 @@
+import type {CashbackCategory} from '../../category/category';
 import {explainOffers} from '../../ranking/explainOffers';
-import {resolveRow, type ReviewContext} from './resolveRow';
+import {buildReviewContext, resolveRow} from './resolveRow';
 import {type Review, setCheckedRows, type Suggestion} from './review';
 import {isOfferRow, isRowChecked, type ReviewRow} from './reviewRow';
 
@@ -17,8 +18,9 @@ export function listSuggestibleRows({rows, suggestion}: Review): ReviewRow[] {
 export function suggestRows(
   review: Review,
   selectionLimit: number,
-  context: ReviewContext,
+  categories: CashbackCategory[],
 ): Review {
+  const context = buildReviewContext(categories, review.target);
   const offers = listSuggestibleRows(review).flatMap(row => {
     const {importedRow} = resolveRow(row, context);
     return importedRow ? {...importedRow, rowId: row.id} : [];

@@ -1,0 +1,65 @@
+import {StyleSheet, View} from 'react-native';
+
+import {InlineInput} from '@components/atoms/InlineInput';
+import {Text} from '@components/atoms/Text';
+import {radii} from '@theme/metrics';
+import {useTheme} from '@theme/useTheme';
+import type {RowInputProps} from './rowInputProps';
+import {useRequestedFocus} from './useRequestedFocus';
+import {useRowMetrics} from './useRowMetrics';
+
+/** Widths at the default text size: the number fits "88.8". */
+const NUMBER_WIDTH = 40;
+const SIGN_WIDTH = 24;
+
+export function PercentInput({
+  hasError,
+  isFocusRequested,
+  onChangeText,
+  ...inputProps
+}: RowInputProps) {
+  const {colors} = useTheme();
+  const {textScale} = useRowMetrics();
+  const {isFocused, focusProps} = useRequestedFocus(isFocusRequested);
+  const signWidth = SIGN_WIDTH * textScale;
+  const colorStyle = hasError
+    ? {backgroundColor: colors.errorContainer, borderColor: colors.error}
+    : {
+        backgroundColor: colors.background,
+        borderColor: isFocused ? colors.primary : colors.background,
+      };
+  return (
+    <View style={[styles.box, colorStyle]}>
+      <Text
+        aria-hidden
+        variant="label"
+        color="textSecondary"
+        style={[styles.sign, {width: signWidth}]}>
+        %
+      </Text>
+      <InlineInput
+        {...inputProps}
+        {...focusProps}
+        variant="rowTitle"
+        placeholder="–"
+        inputMode="decimal"
+        enterKeyHint="done"
+        selectTextOnFocus
+        onChangeText={text => onChangeText(text.trim().replace(/%$/, ''))}
+        style={[
+          styles.input,
+          {
+            width: NUMBER_WIDTH * textScale + signWidth,
+            paddingRight: signWidth,
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {justifyContent: 'center', borderWidth: 1, borderRadius: radii.badge},
+  sign: {position: 'absolute', right: 0, paddingLeft: 1, pointerEvents: 'none'},
+  input: {textAlign: 'right', fontWeight: '700', fontVariant: ['tabular-nums']},
+});

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {Icon} from '@components/atoms/Icon';
+import {Text} from '@components/atoms/Text';
+import {Touchable} from '@components/atoms/Touchable';
+import type {ResolvedRow} from '@domain/screenshot/review/resolveRow';
+
+/** The name's touch target lies above. The row's icon is the full-size way to the status. */
+const HIT_SLOP = {bottom: 12};
+
+interface StatusButtonProps extends Pick<ResolvedRow, 'status' | 'condition'> {
+  name: string;
+  onPress: () => void;
+}
+
+/** Says why a rate may not apply. Renders nothing for a plain active rate. */
+export function StatusButton({
+  name,
+  status,
+  condition,
+  onPress,
+}: StatusButtonProps) {
+  const {t} = useTranslation();
+  if (status === 'active' && !condition) {
+    return null;
+  }
+  const statusName = t(`common.status.${status}`);
+  const text = condition
+    ? t(`screenshot.row.${condition}`, {status: statusName})
+    : statusName;
+  return (
+    <Touchable
+      label={t('screenshot.row.changeStatus', {status: text, name})}
+      hitSlop={HIT_SLOP}
+      onPress={onPress}
+      style={styles.button}>
+      <Text variant="caption" color="warning">
+        {text}
+      </Text>
+      <Icon name="chevron-down" size={16} color="warning" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
+});
