@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@components/atoms/Button';
+import {FormTextField} from '@components/molecules/FormTextField';
+import {HeaderDeleteButton} from '@components/molecules/HeaderDeleteButton';
+import {DeleteDialog} from '@components/organisms/DeleteDialog';
+import {DiscardDialog} from '@components/organisms/DiscardDialog';
+import {StackScreenLayout} from '@components/templates/StackScreenLayout';
+import {useOverlay} from '@hooks/useOverlay';
+import type {StackScreenProps} from '@navigation/routes';
+import {CategoryField} from './partials/CategoryField';
+import {CodeHint} from './partials/CodeHint';
+import {MerchantPreview} from './partials/MerchantPreview';
+import {useMerchantEditScreen} from './useMerchantEditScreen';
+
+export function MerchantEditScreen({
+  navigation,
+  route: {params},
+}: StackScreenProps<'MerchantEdit'>) {
+  const {t} = useTranslation();
+  const {merchant, form, discardDialog, isSaving, submitForm, deleteMerchant} =
+    useMerchantEditScreen(params);
+  const {overlay, openOverlay, closeOverlay} = useOverlay<'delete'>();
+  const {control, setFocus} = form;
+
+  return (
+    <StackScreenLayout
+      title={t(
+        params.merchantId ? 'mcc.shopEdit.editTitle' : 'mcc.shopEdit.newTitle',
+      )}
+      headerAction={
+        merchant && (
+          <HeaderDeleteButton
+            label={t('mcc.shopEdit.delete')}
+            onPress={() => openOverlay('delete')}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={isSaving}
+          onPress={submitForm}
+        />
+      }
+      onBack={() => navigation.goBack()}>
+      <MerchantPreview control={control} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('mccCode')}
+      />
+      <FormTextField
+        control={control}
+        name="mccCode"
+        label={t('mcc.shopEdit.code')}
+        autoComplete="off"
+        inputMode="numeric"
+        enterKeyHint="done"
+      />
+      <CodeHint control={control} />
+      <CategoryField control={control} />
+      {merchant && overlay === 'delete' && (
+        <DeleteDialog
+          title={t('common.deleteTitle', {name: merchant.name})}
+          message={t('mcc.shopEdit.deleteMessage')}
+          onConfirm={() => deleteMerchant(merchant.id)}
+          onClose={closeOverlay}
+        />
+      )}
+      {discardDialog && <DiscardDialog {...discardDialog} />}
+    </StackScreenLayout>
+  );
+}
