@@ -3,16 +3,20 @@ import {ScrollView} from 'react-native';
 
 import {Button} from '@components/atoms/Button';
 import {Column} from '@components/atoms/Column';
+import {TextButton} from '@components/atoms/TextButton';
 import {Disclaimer} from '@components/molecules/Disclaimer';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {Notice} from '@components/molecules/Notice';
+import {BackupImportDialog} from '@components/organisms/BackupImportDialog/BackupImportDialog';
 import {TAB_SCROLL_PROPS} from '@components/templates/TabScreenLayout';
 import {useAppNavigation} from '@hooks/useAppNavigation';
+import {useBackupImport} from '@hooks/useBackupImport';
 import {CardStackIllustration} from './CardStackIllustration';
 
 export function NoCards() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {isImporting, startImport, importDialog} = useBackupImport();
   return (
     <ScrollView {...TAB_SCROLL_PROPS}>
       <Column>
@@ -25,10 +29,16 @@ export function NoCards() {
             icon="plus"
             onPress={() => navigation.navigate('CardEdit', {})}
           />
+          <TextButton
+            label={t('cards.empty.restore')}
+            isBusy={isImporting}
+            onPress={startImport}
+          />
         </EmptyState>
         <Notice message={t('cards.empty.privacy')} icon="shield-lock" />
         <Disclaimer />
       </Column>
+      {importDialog && <BackupImportDialog {...importDialog} />}
     </ScrollView>
   );
 }
