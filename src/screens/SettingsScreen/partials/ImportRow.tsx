@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+
+import {IconBadge} from '@components/atoms/IconBadge';
+import {ListRow} from '@components/molecules/ListRow';
+import {BackupImportDialog} from '@components/organisms/BackupImportDialog/BackupImportDialog';
+import {useBackupImport} from '@hooks/useBackupImport';
+import {RowSpinner} from './RowSpinner';
+
+export function ImportRow() {
+  const {t} = useTranslation();
+  const {isImporting, startImport, importDialog} = useBackupImport();
+  return (
+    <>
+      <ListRow
+        title={t('backup.import.action')}
+        leading={<IconBadge icon="tray-arrow-down" />}
+        trailing={isImporting ? <RowSpinner /> : undefined}
+        aria-busy={isImporting}
+        onPress={startImport}
+      />
+      {importDialog && <BackupImportDialog {...importDialog} />}
+    </>
+  );
+}

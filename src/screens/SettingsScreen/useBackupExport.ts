@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+
+import {useShowToast} from '@components/organisms/ToastProvider';
+import {getBackupFileName} from '@domain/backup/getBackupFileName';
+import {serializeBackup} from '@domain/backup/serializeBackup';
+import type {UserData} from '@domain/userData/userData';
+import {useActions, useServices} from '@hooks/useAppStore';
+import {useSave} from '@hooks/useSave';
+import {waitForNextFrame} from '@hooks/waitForNextFrame';
+
+export function useBackupExport(data: UserData) {
+  const {t} = useTranslation();
+  const {backupFileService, clock} = useServices();
+  const {updateSettings} = useActions();
+  const showToast = useShowToast();
+  const {isSaving: isExporting, runSave} = useSave();
+
+  async function shareBackup() {
+    await waitForNextFrame();
+    const now = clock.getNow();
+    const result = await backupFileService
+      .shareFile(getBackupFileName(now), serializeBackup(data))
+      .catch(() => 'failed' as const);
+
+    // Android also reports "cancelled" when the receiving app returns no
+    // result, so that outcome is neither shown nor recorded.
+    if (result === 'failed') {
+      showToast(t('backup.export.failed'));
+    } else if (result === 'shared') {
+      await updateSettings({lastExportedAt: now.toISOString()});
+      showToast(t('backup.export.success'));
+    }
+  }
+
+  return {isExporting, exportBackup: () => runSave(shareBackup)};
+}
