@@ -5,12 +5,7 @@ import {getDictionaryKeys, getPropertyNames} from './swiftSource';
 const MODULES_DIRECTORY = 'ios/Whichback/Modules';
 
 /** The TypeScript fields that iOS has no use for. */
-const UNREAD_FIELDS = [
-  'channelName',
-  'generatedAt',
-  'pageSegmentationMode',
-  'percent',
-];
+const UNREAD_FIELDS = ['channelName', 'generatedAt', 'percent'];
 
 function getExpectedFields(filePath, ...typeNames) {
   return typeNames
@@ -72,11 +67,18 @@ describe('the text recogniser', () => {
     ).toEqual(getExpectedFields(contractPath, typeName));
   });
 
-  test('reads the fields of RecognitionOptions', () => {
+  // The other options are for Tesseract.
+  test('reads the region and the scale of RecognitionOptions', () => {
     const source = readProjectFile(`${directory}/RCTNativeTextRecognizer.mm`);
+    const expectedFields = getExpectedFields(
+      contractPath,
+      'RecognitionOptions',
+    ).filter(fieldName =>
+      ['left', 'top', 'width', 'height', 'scale'].includes(fieldName),
+    );
 
     expect(findCaptures(source, /options\.(\w+)\(\)/g).sort()).toEqual(
-      getExpectedFields(contractPath, 'RecognitionOptions'),
+      expectedFields,
     );
   });
 });
