@@ -146,16 +146,17 @@ export class Repository {
   }
 }
 
-/** Refuses only growth, so that a user over the limit can still delete. */
+/** Lets a change that shortens the data through, so that a user over the limit can still delete. */
 function assertWithinStorageLimit(storedTexts: Texts, changedTexts: Texts) {
-  const isGrowing = COLLECTIONS.some(
+  const isShrinking = COLLECTIONS.every(
     name =>
-      (changedTexts[name] ?? '').length > (storedTexts[name] ?? '').length,
+      changedTexts[name] === undefined ||
+      changedTexts[name].length < (storedTexts[name] ?? '').length,
   );
   const nextTexts = COLLECTIONS.map(
     name => changedTexts[name] ?? storedTexts[name] ?? '',
   );
-  if (isGrowing && isOverStorageLimit(nextTexts)) {
+  if (!isShrinking && isOverStorageLimit(nextTexts)) {
     throw new ValidationError('storageLimit');
   }
 }

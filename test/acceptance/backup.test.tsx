@@ -30,6 +30,15 @@ describe('export', () => {
     return app;
   }
 
+  it('records an export of unknown outcome once the user confirms it', async () => {
+    await exportBackup('unknown');
+    expect(screen.queryByText(/Last export/)).toBeNull();
+
+    await pressButton('Yes');
+
+    expect(screen.getByText(/Last export/)).toBeOnTheScreen();
+  });
+
   it('shows the date of the last export after a restart', async () => {
     const {restartApp} = await exportBackup('shared');
 

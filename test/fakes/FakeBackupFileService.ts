@@ -1,8 +1,11 @@
-import type {BackupFileService} from '@services/BackupFileService/BackupFileService';
+import type {
+  BackupFileService,
+  ShareResult,
+} from '@services/BackupFileService/BackupFileService';
 
 export class FakeBackupFileService implements BackupFileService {
   /** What `shareFile` resolves, or the error that it rejects with. */
-  shareResult: 'shared' | 'cancelled' | Error = 'shared';
+  shareResult: ShareResult | Error = 'shared';
   /** What `pickFileText` resolves, or the error that it rejects with. */
   pickResult: string | null | Error = null;
   /** The arguments of each `shareFile` call, whatever its result. */
@@ -10,10 +13,7 @@ export class FakeBackupFileService implements BackupFileService {
   pickCallCount = 0;
   deleteCallCount = 0;
 
-  async shareFile(
-    fileName: string,
-    text: string,
-  ): Promise<'shared' | 'cancelled'> {
+  async shareFile(fileName: string, text: string): Promise<ShareResult> {
     this.sharedFiles.push({fileName, text});
     if (this.shareResult instanceof Error) {
       throw this.shareResult;

@@ -31,6 +31,13 @@ export const percentSchema = z
     'percent must have at most one decimal digit.',
   );
 
+const POSSIBLE_MCC_COUNT = 10_000;
+
+/** Refuses an oversized list at once, without validating each of its items. */
+const boundedListSchema = z.custom<unknown[]>(
+  list => Array.isArray(list) && list.length <= POSSIBLE_MCC_COUNT,
+);
+
 const chipLimitCheck = z.refine<{mccCodes: unknown[]; mccRanges: unknown[]}>(
   ({mccCodes, mccRanges}) =>
     mccCodes.length + mccRanges.length <= MAX_MCC_CHIP_COUNT,
@@ -47,8 +54,10 @@ export const categoryDraftSchema = z
     name: nameSchema,
     icon: z.string(),
     percent: percentSchema,
-    mccCodes: z.array(mccCodeSchema).overwrite(codes => [...new Set(codes)]),
-    mccRanges: z.array(mccRangeSchema).default([]),
+    mccCodes: boundedListSchema.pipe(
+      z.array(mccCodeSchema).overwrite(codes => [...new Set(codes)]),
+    ),
+    mccRanges: boundedListSchema.pipe(z.array(mccRangeSchema)).default([]),
     status: z.enum(CATEGORY_STATUSES).default('active'),
     note: createOptionalTextSchema(MAX_CATEGORY_NOTE_LENGTH),
   })

@@ -5,7 +5,7 @@ import type {Change, ChangeContext, UserData} from '../userData/userData';
 import {ValidationError} from '../userData/ValidationError';
 import {type CashbackCategory, categorySchema} from './category';
 import {CategoryNameIndex} from './CategoryNameIndex';
-import {indexLatestCategoriesByName} from './findLatestCategoryByName';
+import {indexLatestCategoriesByName} from './indexLatestCategoriesByName';
 
 export type ImportedRow = Pick<
   CashbackCategory,

@@ -3,8 +3,6 @@ import {formatMccCode, type MccRange} from './mccCode';
 /** Single codes and ranges. Each of either is one chip in a category's form. */
 export type MccList = {mccCodes: string[]; mccRanges: MccRange[]};
 
-export const MAX_MCC_CHIP_COUNT = 200;
-
 /** Shorter runs of consecutive codes are stored as single codes. */
 const MIN_RANGE_CODE_COUNT = 5;
 

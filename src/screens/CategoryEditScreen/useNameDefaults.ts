@@ -2,7 +2,7 @@ import {useEffect, useMemo, useRef} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 
 import {suggestCategoryIcon} from '@domain/category/categoryIcons';
-import {indexLatestCategoriesByName} from '@domain/category/findLatestCategoryByName';
+import {indexLatestCategoriesByName} from '@domain/category/indexLatestCategoriesByName';
 import {isPortalLimitedName} from '@domain/category/isPortalLimitedName';
 import {normalizeText} from '@domain/text/normalizeText';
 import {useAppStore} from '@hooks/useAppStore';

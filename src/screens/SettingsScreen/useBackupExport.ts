@@ -15,6 +15,11 @@ export function useBackupExport(data: UserData) {
   const showToast = useShowToast();
   const {isSaving: isExporting, runSave} = useSave();
 
+  async function recordExport(exportTime: Date) {
+    await updateSettings({lastExportedAt: exportTime.toISOString()});
+    showToast(t('backup.export.success'));
+  }
+
   async function shareBackup() {
     await waitForNextFrame();
     const now = clock.getNow();
@@ -22,13 +27,15 @@ export function useBackupExport(data: UserData) {
       .shareFile(getBackupFileName(now), serializeBackup(data))
       .catch(() => 'failed' as const);
 
-    // Android also reports "cancelled" when the receiving app returns no
-    // result, so that outcome is neither shown nor recorded.
     if (result === 'failed') {
       showToast(t('backup.export.failed'));
     } else if (result === 'shared') {
-      await updateSettings({lastExportedAt: now.toISOString()});
-      showToast(t('backup.export.success'));
+      await recordExport(now);
+    } else if (result === 'unknown') {
+      showToast(t('backup.export.question'), {
+        label: t('backup.export.confirm'),
+        onPress: () => runSave(() => recordExport(now)),
+      });
     }
   }
 

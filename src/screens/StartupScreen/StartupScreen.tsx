@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
+import {AppIcon} from '@components/atoms/AppIcon';
 import {Button} from '@components/atoms/Button';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {MessageLayout} from '@components/templates/MessageLayout';
@@ -17,11 +18,13 @@ export function StartupScreen() {
   return (
     <MessageLayout>
       {loadStatus === 'loading' && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          size="large"
-          color={colors.primary}
-        />
+        <View style={styles.loading}>
+          <AppIcon size={96} />
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.primary}
+          />
+        </View>
       )}
       {loadStatus === 'failed' && (
         <EmptyState
@@ -47,3 +50,7 @@ export function StartupScreen() {
     </MessageLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  loading: {alignItems: 'center', gap: 24},
+});

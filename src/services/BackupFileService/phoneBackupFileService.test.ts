@@ -1,4 +1,5 @@
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import Share from 'react-native-share';
 
 import {MAX_BACKUP_BYTES} from '@domain/backup/assertBackupSize';
@@ -59,9 +60,11 @@ describe('shareFile', () => {
   });
 
   it.each([
-    [{success: true}, 'shared'],
-    [{success: false, dismissedAction: true}, 'cancelled'],
-  ])('maps the result %j to %p', async (result, expected) => {
+    ['ios', {success: true}, 'shared'],
+    ['ios', {success: false, dismissedAction: true}, 'cancelled'],
+    ['android', {success: false, dismissedAction: true}, 'unknown'],
+  ])('maps the %s result %j to %p', async (platform, result, expected) => {
+    jest.replaceProperty(Platform, 'OS', platform);
     Share.open.mockResolvedValue(result);
 
     expect(await shareFile('a.json', '{}')).toBe(expected);

@@ -13,12 +13,13 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import Share from 'react-native-share';
 
 import {assertBackupSize} from '@domain/backup/assertBackupSize';
 import {BackupFormatError} from '@domain/backup/BackupFormatError';
 import {deleteDirectoryEntries} from '../deleteDirectoryEntries';
-import type {BackupFileService} from './BackupFileService';
+import type {BackupFileService, ShareResult} from './BackupFileService';
 
 // Hermes has atob, but React Native's type declarations omit it.
 declare function atob(base64: string): string;
@@ -29,10 +30,7 @@ const EXPORT_DIRECTORY_NAME = 'exported-backups';
 const LOCAL_COPY_DIRECTORY_NAME = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 /** Keeps the file, since an Android recipient may read it after the sheet closes. */
-async function shareFile(
-  fileName: string,
-  text: string,
-): Promise<'shared' | 'cancelled'> {
+async function shareFile(fileName: string, text: string): Promise<ShareResult> {
   // The share library's Android FileProvider serves no other internal directory.
   const directoryPath = `${CachesDirectoryPath}/${EXPORT_DIRECTORY_NAME}`;
   const filePath = `${directoryPath}/${fileName}`;
@@ -43,7 +41,11 @@ async function shareFile(
     type: 'application/json',
     failOnCancel: false,
   });
-  return isShared ? 'shared' : 'cancelled';
+  if (isShared) {
+    return 'shared';
+  }
+  // Android also reports a dismissal when the receiving app sets no result.
+  return Platform.OS === 'android' ? 'unknown' : 'cancelled';
 }
 
 async function pickFile(): Promise<DocumentPickerResponse | null> {

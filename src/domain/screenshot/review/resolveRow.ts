@@ -1,6 +1,6 @@
 import type {CashbackCategory, CategoryStatus} from '../../category/category';
 import {suggestCategoryIcon} from '../../category/categoryIcons';
-import {indexLatestCategoriesByName} from '../../category/findLatestCategoryByName';
+import {indexLatestCategoriesByName} from '../../category/indexLatestCategoriesByName';
 import type {ImportedRow} from '../../category/importCategories';
 import {isPortalLimitedName} from '../../category/isPortalLimitedName';
 import {normalizeText} from '../../text/normalizeText';

@@ -1,7 +1,10 @@
 import {normalizeText} from '../text/normalizeText';
 import type {CashbackCategory} from './category';
 
-/** Maps each normalised name on the card to its category of the latest month. */
+/**
+ * Maps each normalised name on the card to its category of the latest month,
+ * from which a new category of that name inherits its icon and codes.
+ */
 export function indexLatestCategoriesByName(
   categories: CashbackCategory[],
   cardId: string,
@@ -15,15 +18,4 @@ export function indexLatestCategoriesByName(
     }
   }
   return latestByName;
-}
-
-/** Finds the category from which a new one of that name inherits its icon and codes. */
-export function findLatestCategoryByName(
-  categories: CashbackCategory[],
-  cardId: string,
-  name: string,
-): CashbackCategory | undefined {
-  return indexLatestCategoriesByName(categories, cardId).get(
-    normalizeText(name),
-  );
 }
