@@ -102,8 +102,9 @@ describe('a result', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Zuzu');
   });
 
-  it("follows a correction of a bundled shop's typical category", async () => {
-    await searchBestCard('lidl');
+  it("follows a correction of a picked shop's typical category", async () => {
+    await searchBestCard('lid');
+    await pressButton('Lidl');
 
     await pressButton(/^Lidl typically counts as Groceries/);
     await fillField('MCC (optional)', '5912');
