@@ -42,10 +42,10 @@ function findBackgrounds(image: GrayImage, runLength: number): Int16Array {
     }
     return isClaimed;
   };
-  pixels.forEach((luma, index) => {
+  for (let index = 0; index < pixels.length; index++) {
     if (index % width === 0 || !matchesRun(index)) {
       runStart = index;
-      runLuma = luma;
+      runLuma = pixels[index] ?? 0;
     } else if (index - runStart === runLength) {
       // The ends of a run may be antialiased; its middle has the surface's luma.
       const middleIndex = index - Math.floor(runLength / 2);
@@ -53,7 +53,7 @@ function findBackgrounds(image: GrayImage, runLength: number): Int16Array {
       floodFill(middleIndex, claimPixel);
       runStart = index;
     }
-  });
+  }
   return backgrounds;
 }
 

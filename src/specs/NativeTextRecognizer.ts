@@ -16,8 +16,13 @@ export type RecognitionOptions = {
   height: number;
   /** Factor by which the region is resized before recognition. */
   scale: number;
-  /** Whether the region's colours are inverted before recognition. */
-  isInverted: boolean;
+  /** The Tesseract model, "eng" or "rus". Vision ignores it and reads both. */
+  language: string;
+  /**
+   * How many equal pixels in a row of the resized region make a surface, which
+   * is removed from behind the text. Vision ignores it.
+   */
+  backgroundRunLength: number;
   /** Tesseract's page segmentation mode. Vision ignores it. */
   pageSegmentationMode: number;
 };

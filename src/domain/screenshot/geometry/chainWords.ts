@@ -14,6 +14,10 @@ function isNextWord(word: Word, next: Word): boolean {
   if (next.left <= word.left || !isSameRow(word, next)) {
     return false;
   }
-  const fontSize = estimateFontSize([word, next]);
+  // A size estimated from one or two characters is unreliable.
+  const fontSize =
+    Math.min(word.text.length, next.text.length) > 2
+      ? Math.min(estimateFontSize([word]), estimateFontSize([next]))
+      : estimateFontSize([word, next]);
   return getHorizontalGap(word, next) <= MAX_WORD_GAP_EM * fontSize;
 }

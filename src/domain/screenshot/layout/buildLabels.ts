@@ -9,7 +9,8 @@ export interface Label extends Paragraph {
   subtitles: string[];
 }
 
-const MAX_SUBTITLE_GAP_EM = 1;
+/** Text that could be the next row's name must be closer than other text. */
+const MAX_SUBTITLE_GAPS_EM = {nameLike: 1, other: 1.3};
 const MAX_SUBTITLE_FONT_SIZE_RATIO = 0.93;
 
 export function buildLabels(paragraphs: readonly Paragraph[]): Label[] {
@@ -21,17 +22,18 @@ export function buildLabels(paragraphs: readonly Paragraph[]): Label[] {
 }
 
 function isSubtitle(title: Paragraph, next: Paragraph): boolean {
-  if (next.kind === 'rate' || !isStacked(title, next, MAX_SUBTITLE_GAP_EM)) {
+  const isNameLike =
+    next.kind === 'offer' || next.nameScore >= NAME_SCORES.plausible;
+  const maxGapEm = MAX_SUBTITLE_GAPS_EM[isNameLike ? 'nameLike' : 'other'];
+  if (next.kind === 'rate' || !isStacked(title, next, maxGapEm)) {
     return false;
   }
   // What stands under a rate or a heading may be a name, in a smaller font.
   if (title.nameScore === NAME_SCORES.none) {
     return title.kind === 'rate' && next.kind === 'text' && next.name === '';
   }
-  const isSmaller =
-    next.fontSize <= MAX_SUBTITLE_FONT_SIZE_RATIO * title.fontSize;
   return (
-    isSmaller ||
-    (next.kind === 'text' && next.nameScore < NAME_SCORES.plausible)
+    !isNameLike ||
+    next.fontSize <= MAX_SUBTITLE_FONT_SIZE_RATIO * title.fontSize
   );
 }

@@ -78,7 +78,9 @@ function isContinuation(
   }
   return (
     fontSizeRatio >= MIN_FONT_SIZE_RATIOS.possible &&
-    Math.min(line.nameScore, next.nameScore) >= NAME_SCORES.plausible &&
+    line.name !== '' &&
+    Math.min(next.nameScore, scoreName(`${line.name} ${next.name}`)) >=
+      NAME_SCORES.plausible &&
     !line.text.endsWith('%') &&
     !hasRoomForNextWord(line, next, neighbors)
   );

@@ -1,4 +1,4 @@
-import {isSameRow, uniteBoxes} from '../geometry/box';
+import {type Box, getCenterY, isSameRow, uniteBoxes} from '../geometry/box';
 import {chainWords} from '../geometry/chainWords';
 import {estimateFontSize} from '../geometry/estimateFontSize';
 import {listNeighbors} from '../geometry/neighbors';
@@ -7,6 +7,8 @@ import {correctLookalikes} from '../text/correctLookalikes';
 import {startsWithClock} from '../text/statusBar';
 import {removeIcons} from './removeIcons';
 import type {TextBlock} from './textBlock';
+
+const MAX_WORD_HEIGHT_EM = 1.1;
 
 /** Joins `words` that are a space apart, leaving out icons and the status bar. */
 export function buildPhrases(words: readonly Word[]): TextBlock[] {
@@ -19,11 +21,20 @@ export function buildPhrases(words: readonly Word[]): TextBlock[] {
 }
 
 function createPhrase(words: readonly Word[]): TextBlock {
+  const fontSize = estimateFontSize(words);
   return {
-    ...uniteBoxes(words),
+    ...uniteBoxes(
+      words.map(word => limitHeight(word, MAX_WORD_HEIGHT_EM * fontSize)),
+    ),
     text: correctLookalikes(words.map(word => word.text).join(' ')),
-    fontSize: estimateFontSize(words),
+    fontSize,
   };
+}
+
+/** A word's box may take in the outline of its badge. */
+function limitHeight(box: Box, maxHeight: number): Box {
+  const height = Math.min(box.height, maxHeight);
+  return {...box, top: getCenterY(box) - height / 2, height};
 }
 
 function removeStatusBar(phrases: readonly TextBlock[]): TextBlock[] {

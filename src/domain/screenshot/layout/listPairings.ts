@@ -26,12 +26,12 @@ export interface Pairing extends Box {
 }
 
 const MAX_VERTICAL_GAP_EM = 7;
-/** The gap at which a pairing's weight is halved. */
-const HALF_WEIGHT_GAP_EM = 4;
+const CLOSE_GAP_EM = 1.2;
 /** Lists put a name and its rate at opposite ends of a row, so distance counts little there. */
 const MIN_ROW_WEIGHT = 0.8;
-const UNALIGNED_WEIGHT = 0.6;
-const SIDEWAYS_GAP_WEIGHT = 0.2;
+const UNALIGNED_WEIGHT = 0.8;
+/** The sideways gap that halves the weight of a name above or below. */
+const HALF_WEIGHT_GAP_EM = 15;
 
 /** Pairs each rate that has no name with the nearest name in every direction. */
 export function listPairings(labels: readonly Label[]): Pairing[] {
@@ -86,13 +86,19 @@ function getDirection(rate: Label, label: Label): Direction | null {
 }
 
 function weighPosition(rate: Label, name: Label): number {
-  const weighGap = (gap: number) =>
-    1 / (1 + Math.max(0, gap) / (HALF_WEIGHT_GAP_EM * name.fontSize));
+  const horizontalGapEm =
+    Math.max(0, getHorizontalGap(rate, name)) / name.fontSize;
+  const verticalGapEm = Math.max(0, getVerticalGap(rate, name)) / name.fontSize;
   if (isSameRow(rate, name)) {
-    return Math.max(MIN_ROW_WEIGHT, weighGap(getDistance(rate, name)));
+    return Math.max(MIN_ROW_WEIGHT, weighGap(horizontalGapEm));
   }
-  const alignmentWeight = isAligned(name, rate) ? 1 : UNALIGNED_WEIGHT;
-  const sidewaysGap =
-    SIDEWAYS_GAP_WEIGHT * Math.max(0, getHorizontalGap(rate, name));
-  return alignmentWeight * weighGap(getVerticalGap(rate, name) + sidewaysGap);
+  const alignmentWeight = isAligned(name, rate)
+    ? 1
+    : UNALIGNED_WEIGHT / (1 + horizontalGapEm / HALF_WEIGHT_GAP_EM);
+  return alignmentWeight * weighGap(verticalGapEm);
+}
+
+/** Falls from 1 to 0.5 around `CLOSE_GAP_EM`: close text belongs together, but one wide gap is as good as another. */
+function weighGap(gapEm: number): number {
+  return 0.5 + 0.5 / (1 + (gapEm / CLOSE_GAP_EM) ** 4);
 }

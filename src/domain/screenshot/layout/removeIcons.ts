@@ -1,13 +1,13 @@
-import {countAlphanumerics} from '../text/cleanName';
-import {isKnownName} from '../text/knownNames';
-import {compileWords, CONNECTIVE} from '../text/vocabulary';
 import {estimateFontSize} from '../geometry/estimateFontSize';
 import type {Word} from '../geometry/word';
+import {countAlphanumerics} from '../text/cleanName';
+import {isKnownName, isKnownWord} from '../text/knownNames';
+import {isConnective} from '../text/wrapping';
 
 const MAX_ICON_CHARACTER_COUNT = 3;
 const MAX_FONT_SIZE_RATIO = 1.45;
-const SHORT_WORD = compileWords(`^(?:${CONNECTIVE}|&)$`);
-const SHORT_NAME = /^(?:\p{Lu}[\p{Lu}\d&/]+|\p{Lu}\p{Ll}{2})[»,.]?$/u;
+const SHORT_NAME = /^\p{Lu}(?:[\p{Lu}\d&/]+|\p{Ll}{2})[»,.]?$/u;
+const UP_TO_WORD = /^(?:до|up|to)$/i;
 
 /**
  * Removes the icons, which are read as a few characters, from both ends of a
@@ -18,42 +18,55 @@ export function removeIcons(
   confidenceThreshold: number,
 ): Word[] {
   const isConfident = (word: Word) => word.confidence >= confidenceThreshold;
-  const referenceWords = words.some(isLongWord)
-    ? words.filter(isLongWord)
-    : words.filter(isConfident);
-  const isPhrase = isLongWord({
-    text: referenceWords.map(word => word.text).join(''),
-  });
-  const maxFontSize = MAX_FONT_SIZE_RATIO * estimateFontSize(referenceWords);
-  const areText = words.map(word =>
-    isPhrase
-      ? isLongWord(word) ||
-        (isShortWord(word.text, isConfident(word)) &&
-          estimateFontSize([word]) <= maxFontSize)
-      : isShortName(word.text, isConfident(word)),
+  const candidates = words.filter(word =>
+    isWordLike(word.text, isConfident(word)),
   );
-  return words.slice(areText.indexOf(true), areText.lastIndexOf(true) + 1);
+  const textWords = isTooLongForIcon(candidates.map(({text}) => text).join(''))
+    ? removeOversizedWords(candidates)
+    : candidates.filter(word => canStandAlone(word.text, isConfident(word)));
+  const [first] = textWords;
+  const last = textWords.at(-1);
+  return first && last
+    ? words.slice(words.indexOf(first), words.indexOf(last) + 1)
+    : [];
 }
 
-function isLongWord({text}: Pick<Word, 'text'>): boolean {
+function isTooLongForIcon(text: string): boolean {
   return (
     /%|\d:\d\d/.test(text) ||
     countAlphanumerics(text) > MAX_ICON_CHARACTER_COUNT
   );
 }
 
-function isShortWord(text: string, isConfident: boolean): boolean {
+function isWordLike(text: string, isConfident: boolean): boolean {
   return (
-    SHORT_WORD.test(text) ||
-    SHORT_NAME.test(text) ||
-    (isConfident && countAlphanumerics(text) > 0)
+    isTooLongForIcon(text) ||
+    isConnective(text) ||
+    (isConfident && countAlphanumerics(text) > 0) ||
+    (SHORT_NAME.test(text) && text.length > 2) ||
+    (/^\p{Lu}./u.test(text) && isKnownWord(text))
   );
 }
 
-function isShortName(text: string, isConfident: boolean): boolean {
+function removeOversizedWords(words: readonly Word[]): Word[] {
+  const longestWord = words.reduce((longest, word) =>
+    word.text.length > longest.text.length ? word : longest,
+  );
+  const maxFontSize = MAX_FONT_SIZE_RATIO * estimateFontSize([longestWord]);
+  return words.filter(
+    (word, index) =>
+      isTooLongForIcon(word.text) ||
+      (index > 0 && isConnective(word.text)) ||
+      estimateFontSize([word]) <= maxFontSize,
+  );
+}
+
+function canStandAlone(text: string, isConfident: boolean): boolean {
   return (
-    /^(?:до|up|to|и)$/i.test(text) ||
+    UP_TO_WORD.test(text) ||
     (isConfident && SHORT_NAME.test(text)) ||
-    (/^\p{Lu}../u.test(text) && isKnownName(text))
+    (text.length > 2 &&
+      (isConfident || /^\p{Lu}/u.test(text)) &&
+      isKnownName(text))
   );
 }

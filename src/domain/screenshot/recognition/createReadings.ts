@@ -1,20 +1,34 @@
-import {getBottom, getRight, uniteBoxes} from '../geometry/box';
+import {
+  getBottom,
+  getHorizontalGap,
+  getRight,
+  uniteBoxes,
+} from '../geometry/box';
 import {chainWords} from '../geometry/chainWords';
 import type {Word} from '../geometry/word';
 import {correctLookalikes} from '../text/correctLookalikes';
 import {findRates} from '../text/findRates';
-import type {ImageSize, RecognitionPass} from './recognitionPass';
+import {
+  type ImageSize,
+  PAGE_SEGMENTATION_MODES,
+  type RecognitionPass,
+} from './recognitionPass';
 
 /** What one pass read at one position, in the coordinates of the image. */
 export interface Reading extends Word {
   pass: RecognitionPass;
-  /** The percent that `text` states, if any. */
-  percent: number | null;
+  /**
+   * The digits of the rate in `text`, if any, without the characters that a pass
+   * may lose and yet not contradict another: a separator and a repeated "1".
+   */
+  rateDigits: string | null;
   /** The width of the space after the word, in which the pass saw nothing else. */
   spaceWidth: number;
 }
 
 const CUT_MARGIN_PIXELS = 3;
+/** A wider gap inside a rate is a digit that was not read. */
+const MAX_SPACE_TO_HEIGHT_RATIO = 0.75;
 
 /** Converts the `words` that the engine returned for `pass`. */
 export function createReadings(
@@ -24,7 +38,7 @@ export function createReadings(
 ): Reading[] {
   const wholeWords = words
     .map(word => mapToImage(word, pass))
-    .filter(word => word.text !== '' && !isCutByRegion(word, pass, image));
+    .filter(word => word.text !== '' && !isCutByTileEdge(word, pass, image));
   return chainWords(wholeWords)
     .map(joinSplitRates)
     .flatMap(chain =>
@@ -35,11 +49,16 @@ export function createReadings(
           // Tesseract sometimes stretches a word's box over the words after it.
           width: word.width + Math.min(0, gap),
           spaceWidth: Math.max(0, gap),
-          percent: findRates(word.text)[0]?.percent ?? null,
+          rateDigits: getRateDigits(word.text),
           pass,
         };
       }),
     );
+}
+
+function getRateDigits(text: string): string | null {
+  const percent = findRates(text)[0]?.percent;
+  return percent ? String(percent).replace('.', '').replace('11', '1') : null;
 }
 
 function mapToImage(word: Word, pass: RecognitionPass): Word {
@@ -53,11 +72,14 @@ function mapToImage(word: Word, pass: RecognitionPass): Word {
   };
 }
 
-function isCutByRegion(
+function isCutByTileEdge(
   word: Word,
   pass: RecognitionPass,
   image: ImageSize,
 ): boolean {
+  if (pass.pageSegmentationMode === PAGE_SEGMENTATION_MODES.line) {
+    return false;
+  }
   const margin = CUT_MARGIN_PIXELS / pass.scale;
   return (
     (pass.top > 0 && word.top < pass.top + margin) ||
@@ -71,10 +93,7 @@ function joinSplitRates(chain: readonly Word[]): Word[] {
   const words: Word[] = [];
   for (const word of chain) {
     const previous = words.at(-1);
-    if (
-      previous &&
-      /\d %|^\+?\d[.,] \d%?$/.test(`${previous.text} ${word.text}`)
-    ) {
+    if (previous && isSplitRate(previous, word)) {
       words[words.length - 1] = {
         ...uniteBoxes([previous, word]),
         text: previous.text + word.text,
@@ -85,4 +104,11 @@ function joinSplitRates(chain: readonly Word[]): Word[] {
     }
   }
   return words;
+}
+
+function isSplitRate(word: Word, next: Word): boolean {
+  return (
+    /\d %|^\+?\d[.,] \d%?$/.test(`${word.text} ${next.text}`) &&
+    getHorizontalGap(word, next) < MAX_SPACE_TO_HEIGHT_RATIO * next.height
+  );
 }

@@ -1,6 +1,7 @@
 import {getCenterX, getRight, isSameRow} from '../geometry/box';
 import {listNeighbors} from '../geometry/neighbors';
 import {isKnownWord} from '../text/knownNames';
+import {isConnective} from '../text/wrapping';
 import type {Reading} from './createReadings';
 
 /** The best reading of a word, and what the other passes read there. */
@@ -16,12 +17,16 @@ const WELL_FORMED_WORD =
 
 /** Terms of a reading's score, as fractions of the highest confidence. */
 const PAGE_ALPHABET_BONUS = 0.1;
-const KNOWN_WORD_BONUS = 0.3;
+const KNOWN_WORD_BONUS = 0.45;
 const WELL_FORMED_BONUS = 0.15;
-const RATE_BONUS = 0.6;
+/** The Russian model reads a flat-topped 3 as 5. */
+const RATE_BONUSES = {eng: 0.9, rus: 0.6};
 /** A decimal separator, a repeated "1" and an "up to" are often lost and seldom invented. */
 const EASILY_LOST_TEXT = /\d[.,]\d|11|(?:до|to)\d/;
 const EASILY_LOST_TEXT_BONUS = 1;
+/** A name that is joined to its rate would win with it, however badly it was read. */
+const JOINED_NAME = /(?!upto)\p{L}{4}/iu;
+const JOINED_NAME_PENALTY = 0.5;
 
 /** Groups the `readings` of several passes by word and selects the most credible one of each. */
 export function groupReadings(readings: readonly Reading[]): ReadingGroup[] {
@@ -57,7 +62,11 @@ function isSameWord(first: Reading, second: Reading): boolean {
 
 function isCoveredBy(reading: Reading, other: Reading): boolean {
   const center = getCenterX(reading);
-  return center > other.left && center < getRight(other) + other.spaceWidth;
+  return (
+    center > other.left &&
+    (center < getRight(other) ||
+      getRight(reading) < getRight(other) + other.spaceWidth)
+  );
 }
 
 /** A model that reads the wrong alphabet is seldom very confident, so high confidences decide. */
@@ -77,19 +86,27 @@ function detectAlphabet(readings: readonly Reading[]): RegExp {
 /** Both models read digits, so passes vote on a percent. A misread word only repeats its error. */
 function sumVotes(reading: Reading, alternatives: readonly Reading[]): number {
   return alternatives
-    .filter(({percent}) => percent !== null && percent === reading.percent)
+    .filter(
+      ({rateDigits}) =>
+        rateDigits !== null && rateDigits === reading.rateDigits,
+    )
     .reduce((sum, other) => sum + other.confidence / 2, reading.confidence);
 }
 
-function getBonus({text, percent}: Reading, alphabet: RegExp): number {
-  if (percent !== null) {
+function getBonus({text, rateDigits, pass}: Reading, alphabet: RegExp): number {
+  if (rateDigits !== null) {
     return (
-      RATE_BONUS + (EASILY_LOST_TEXT.test(text) ? EASILY_LOST_TEXT_BONUS : 0)
+      RATE_BONUSES[pass.language] +
+      (EASILY_LOST_TEXT.test(text) ? EASILY_LOST_TEXT_BONUS : 0) -
+      (JOINED_NAME.test(text) ? JOINED_NAME_PENALTY : 0)
     );
   }
+  const isPageAlphabet = alphabet.test(text);
+  const isKnown =
+    text.length > 2 ? isKnownWord(text) : isPageAlphabet && isConnective(text);
   return (
-    (alphabet.test(text) ? PAGE_ALPHABET_BONUS : 0) +
-    (WELL_FORMED_WORD.test(text) ? WELL_FORMED_BONUS : 0) +
-    (text.length > 2 && isKnownWord(text) ? KNOWN_WORD_BONUS : 0)
+    (isPageAlphabet ? PAGE_ALPHABET_BONUS : 0) +
+    (text.length > 1 && WELL_FORMED_WORD.test(text) ? WELL_FORMED_BONUS : 0) +
+    (isKnown ? KNOWN_WORD_BONUS : 0)
   );
 }

@@ -10,9 +10,9 @@ import {groupReadings, type ReadingGroup} from './groupReadings';
 export function mergeReadings(readings: readonly Reading[]): Word[] {
   const confidenceThreshold = getConfidenceThreshold(readings);
   return groupReadings(readings).flatMap(group =>
-    group.best.percent === null
-      ? [restoreWidth(group)]
-      : verifyRate(group, confidenceThreshold),
+    group.best.text.includes('%')
+      ? verifyRate(group, confidenceThreshold)
+      : [restoreWidth(group)],
   );
 }
 
@@ -25,30 +25,33 @@ function restoreWidth({best, alternatives}: ReadingGroup): Word {
   return {...best, width: Math.max(best.width, ...widths)};
 }
 
+/** A rate is confirmed by two passes, one of them with the English model, which reads digits better. */
 function verifyRate(
   {best, alternatives}: ReadingGroup,
   confidenceThreshold: number,
 ): Word[] {
   const isConfident = (word: Word) => word.confidence >= confidenceThreshold;
-  const rates = [best, ...alternatives].filter(rate => rate.percent !== null);
-  const agreeing = rates.filter(rate => getDigits(rate) === getDigits(best));
+  const rates = [best, ...alternatives].filter(
+    rate => rate.rateDigits !== null,
+  );
+  const agreeing = rates.filter(rate => rate.rateDigits === best.rateDigits);
   const conflicting = rates.filter(
     rate => isConfident(rate) && !agreeing.includes(rate),
   );
-  const isConfirmed =
-    agreeing.some(rate => rate.pass.language !== best.pass.language) &&
-    agreeing.length > conflicting.length;
-  if (isConfirmed) {
+  const englishCount = agreeing.filter(isEnglish).length;
+  const hasMajority =
+    agreeing.length > conflicting.length ||
+    (englishCount > 1 && !conflicting.some(isEnglish));
+  if (englishCount > 0 && agreeing.length > 1 && hasMajority) {
     return [best];
   }
   if (conflicting.length > 0) {
     return [{...best, text: UNREAD_RATE}];
   }
-  // What only one model reads as a rate, and without confidence, is an icon.
-  return agreeing.some(isConfident) ? [best] : [];
+  // An unconfirmed rate that no pass is confident of is an icon.
+  return [best, ...agreeing].some(isConfident) ? [best] : [];
 }
 
-/** Leaves out the characters that a pass may lose without contradicting another. */
-function getDigits({percent}: Reading): string {
-  return String(percent).replace('.', '').replace('11', '1');
+function isEnglish({pass}: Reading): boolean {
+  return pass.language === 'eng';
 }

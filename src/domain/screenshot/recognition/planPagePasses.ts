@@ -12,30 +12,26 @@ const MAX_TILE_WIDTH_PIXELS = 2200;
 const MAX_TILE_HEIGHT_PIXELS = 2700;
 const TILE_OVERLAP_PIXELS = 200;
 const MAX_SCALE = 3;
-/** Wider than a glyph and narrower than a badge. */
-const BACKGROUND_RUN_LENGTH_PIXELS = 69;
 
 /**
  * Each language is read on its own, because with both models loaded Tesseract
- * accepts "Kpacota" for "Красота". The sizes differ so that the errors differ.
+ * accepts "Kpacota" for "Красота". The other settings differ so that the errors
+ * differ: the short run finds narrow badges, the long one spares huge digits.
  */
 const PAGE_READINGS = [
-  {language: 'rus', relativeScale: 1},
-  {language: 'eng', relativeScale: 8 / 11},
+  {language: 'rus', relativeScale: 1, backgroundRunLength: 69},
+  {language: 'eng', relativeScale: 8 / 11, backgroundRunLength: 76},
 ] as const;
 
 /** Plans the passes that read all of `image`, in tiles of a bounded size. */
 export function planPagePasses(image: ImageSize): RecognitionPass[] {
   const scale = getPageScale(image);
   return splitIntoTiles(image, scale).flatMap(tile =>
-    PAGE_READINGS.map(({language, relativeScale}) => ({
+    PAGE_READINGS.map(({relativeScale, ...settings}) => ({
       ...tile,
+      ...settings,
       scale: scale * relativeScale,
-      language,
       pageSegmentationMode: PAGE_SEGMENTATION_MODES.sparseText,
-      backgroundRunLength: Math.round(
-        BACKGROUND_RUN_LENGTH_PIXELS * relativeScale,
-      ),
     })),
   );
 }

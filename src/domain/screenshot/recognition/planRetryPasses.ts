@@ -24,6 +24,7 @@ const BACKGROUND_RUN_LENGTH_EM = 1.3;
 const RETRY_READINGS = [
   {language: 'rus', fontSizePixels: 32},
   {language: 'eng', fontSizePixels: 48},
+  {language: 'eng', fontSizePixels: 26},
 ] as const;
 
 /** Plans passes that read each doubtful phrase of a row again, as a single line. */
@@ -53,8 +54,11 @@ function isDoubtful(
   {best, alternatives}: ReadingGroup,
   confidenceThreshold: number,
 ): boolean {
-  if (best.percent !== null) {
-    return !alternatives.some(({percent}) => percent === best.percent);
+  if (best.rateDigits !== null) {
+    return !alternatives.some(
+      ({rateDigits, pass}) =>
+        rateDigits === best.rateDigits && pass.language !== best.pass.language,
+    );
   }
   return (
     best.text.includes('%') ||

@@ -1,9 +1,8 @@
 import {isKnownName} from './knownNames';
-import {compileWords, CONNECTIVE} from './vocabulary';
+import {isConnective} from './wrapping';
 
 const EDGE_PUNCTUATION = /^[^\p{L}\p{N}«"“]+|[^\p{L}\p{N}+)»"”]+$/gu;
 const ENCLOSED_TEXT = /^[«"“]([^«»"“”]*)[»"”]?$|^([^«"“(]*)[»"”)]$/;
-const CONNECTIVE_WORD = compileWords(`^(?:${CONNECTIVE})$`);
 
 /** Removes the characters that icons are read as, and the punctuation and quotes around `text`. */
 export function cleanName(text: string): string {
@@ -31,7 +30,7 @@ function isLeadingIcon(token: string, nextToken: string): boolean {
   }
   const isWord =
     /^[«"“]?\p{Lu}[&/]?[\p{L}\d][»"”]?$/u.test(token) ||
-    (CONNECTIVE_WORD.test(token) && /^\p{Lu}/u.test(token));
+    (isConnective(token) && /^\p{Lu}/u.test(token));
   // A capital letter marks where the name starts.
   return !isWord && !/^[\p{Ll}\d$]/u.test(nextToken);
 }

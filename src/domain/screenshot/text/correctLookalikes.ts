@@ -11,6 +11,7 @@ export function correctLookalikes(line: string): string {
   const isRussian = /[а-я]{3}/.test(line);
   return line
     .replace(/(?<![\p{L}\d])[Зз](?=[\d.,]{0,3}%)/gu, '3')
+    .replace(/д0(?= ?\d)/g, 'до')
     .replace(/(?<=\d)[OoОо](?=%)/g, '0')
     .replace(/[A-Za-zА-яЁё\d]{2,}(?![\d.,]{0,3}%)/g, word =>
       correctWord(word, isRussian),

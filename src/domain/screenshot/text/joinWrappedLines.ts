@@ -47,7 +47,7 @@ function joinLines(line: string, nextLine: string): string | null {
   }
   // A right-aligned rate is read between the two lines of its name.
   const name = line.slice(0, rate.start).trim();
-  return isBrokenName(name, nextLine)
+  return isNameEnding(nextLine) && isBrokenName(name, nextLine)
     ? `${joinWrappedText(name, nextLine)} ${line.slice(rate.start)}`
     : null;
 }

@@ -47,7 +47,7 @@ export const SUBTITLE_START =
 /** Found in headings and banners, but not in the name of a category. */
 export const HEADING = [
   'categories|category$|^your$|calendar|choose|offers?|deals|partners?|refer|invite|quarter|earned',
-  'категори[ий]|категори[яю]$|^ваши$|выбер…|выгод[аы]|предложени…|акции|партн[её]р…|пригла[сш]…',
+  'категори[ий]|категори(?:[яю]|ях)$|^ваши$|выбер…|выгод[аы]|предложени…|акции|партн[её]р…|пригла[сш]…',
   REWARD,
   `(?:^|\\d )(?:${MONTH})|(?:${MONTH}) \\d+`,
 ].join('|');

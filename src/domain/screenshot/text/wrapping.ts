@@ -1,7 +1,12 @@
 import {compileWords, CONNECTIVE} from './vocabulary';
 
+const CONNECTIVE_WORD = compileWords(`^(?:${CONNECTIVE}|&)$`);
 const TRAILING_CONNECTIVE = compileWords(`(?<!-)(?:${CONNECTIVE})$`);
 const OPEN_PUNCTUATION = /(?:\p{L}[,-]| &|«[^«»]*)$/u;
+
+export function isConnective(word: string): boolean {
+  return CONNECTIVE_WORD.test(word);
+}
 
 /** Whether `text` breaks off in the middle of a name or a sentence. */
 export function isIncomplete(text: string): boolean {
