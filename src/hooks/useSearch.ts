@@ -1,3 +1,4 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {
   useCallback,
   useDeferredValue,
@@ -5,7 +6,7 @@ import {
   useMemo,
   useState,
 } from 'react';
-import {Keyboard} from 'react-native';
+import {BackHandler, Keyboard, Platform} from 'react-native';
 
 import type {StandardCategory} from '@domain/category/standardCategories';
 import {
@@ -47,6 +48,24 @@ export function useSearch<Result>(runSearch: (search: Search) => Result) {
     );
     return () => clearTimeout(timeout);
   }, [runSearch]);
+
+  // Android's back button clears the query before it leaves the tab.
+  const hasQuery = search.query !== '';
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasQuery || Platform.OS !== 'android') {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          setSearch({query: ''});
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [hasQuery]),
+  );
 
   const selectSearch = useCallback((selectedSearch: Search) => {
     Keyboard.dismiss();

@@ -25,7 +25,6 @@ export type StackParamList = {
     merchantId?: string;
     name?: string;
     mccCode?: string;
-    categoryKey?: string;
   };
   Widgets: undefined;
   Reminder: undefined;

@@ -4,7 +4,7 @@ import {
   listCardNames,
   rankRows,
 } from '@test/rankingFactories';
-import {rankCards, rankCardsByKey} from './rankCards';
+import {rankCards} from './rankCards';
 
 describe('matches', () => {
   it('sorts by percent, then by card order', () => {
@@ -139,19 +139,4 @@ it('sees a category added to the same array', () => {
   rankCards(input);
   categories.push(...buildCategories([['B', 'Taxi', 5]]));
   expect(rankCards(input).bestMatch?.card.name).toBe('B');
-});
-
-it('ranks by a standard category key', () => {
-  const categories = buildCategories([
-    ['A', 'Travel', 3],
-    ['B', 'Отели', 5],
-    ['C', 'Airlines', 7],
-  ]);
-  const {matches} = rankCardsByKey({
-    categoryKey: 'hotels',
-    cards: CARDS,
-    categories,
-    merchants: [],
-  });
-  expect(listCardNames(matches)).toEqual(['B', 'A']);
 });

@@ -72,6 +72,11 @@ describe('a partly typed query', () => {
     expect(suggestions.length).toBeGreaterThan(1);
   });
 
+  it('suggests matching names before matching synonyms', () => {
+    const {suggestions} = rankRows('ca', [['A', 'Hotels', 5]]);
+    expect(suggestions[0]?.name.en).toMatch(/^Car /);
+  });
+
   it('suggests a category that no card has', () => {
     expect(rankRows('jewel', [])).toMatchObject({
       suggestions: expect.arrayContaining([

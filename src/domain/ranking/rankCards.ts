@@ -6,7 +6,6 @@ import {
 } from './categoryIndex';
 import {type Classification, classifyCategories} from './classifyCategories';
 import {
-  createCategoryKinds,
   createMerchantKind,
   isSavedMerchant,
   type PurchaseKind,
@@ -58,19 +57,6 @@ export function rankCards({
       .filter(isSuggested)
       .slice(0, MAX_SUGGESTION_COUNT),
     isUnrecognized: target.kinds.length === 0,
-  };
-}
-
-/** Ranks the cards for one standard category, whatever its name is in the app's language. */
-export function rankCardsByKey({
-  categoryKey,
-  ...data
-}: RankingData & {categoryKey: string}): Ranking {
-  const kinds = createCategoryKinds([categoryKey]);
-  return {
-    ...EMPTY_RANKING,
-    ...classifyCategories(getCategoryIndex(data), {kinds}),
-    targets: kinds,
   };
 }
 

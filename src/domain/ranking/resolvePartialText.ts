@@ -1,6 +1,7 @@
 import {findInflectedTerm} from '../category/findInflectedTerm';
 import {ALL_PURCHASES_KEY} from '../category/standardCategories';
 import {searchMerchants} from '../merchant/searchMerchants';
+import {LANGUAGES} from '../text/language';
 import type {CategoryIndex} from './categoryIndex';
 import {
   createCategoryKinds,
@@ -52,8 +53,21 @@ export function resolvePartialText(
       : selectMatchedKinds(index, searchText, likelyKinds);
   return {
     kinds: removeEquivalentKinds(index, kinds),
-    completions: removeDuplicateKinds([...kinds, ...prefixKinds]),
+    completions: removeDuplicateKinds([
+      ...savedKinds,
+      ...nameKinds,
+      ...categoryKinds.filter(kind => hasNamePrefix(kind, searchText)),
+      ...kinds,
+      ...prefixKinds,
+    ]),
   };
+}
+
+/** A match on the name itself is a better suggestion than one on a synonym. */
+function hasNamePrefix({name}: PurchaseKind, searchText: string): boolean {
+  return LANGUAGES.some(language =>
+    name[language].toLowerCase().startsWith(searchText),
+  );
 }
 
 /** A saved merchant stands for its own standard category, since its code is more exact. */

@@ -1,11 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@components/atoms/Button';
 import {FormTextField} from '@components/molecules/FormTextField';
-import {HeaderDeleteButton} from '@components/molecules/HeaderDeleteButton';
 import {DeleteDialog} from '@components/organisms/DeleteDialog';
-import {DiscardDialog} from '@components/organisms/DiscardDialog';
-import {StackScreenLayout} from '@components/templates/StackScreenLayout';
+import {FormScreenLayout} from '@components/templates/FormScreenLayout';
 import {useOverlay} from '@hooks/useOverlay';
 import type {StackScreenProps} from '@navigation/routes';
 import {CardPreview} from './partials/CardPreview';
@@ -31,23 +28,17 @@ export function CardEditScreen({
   const {control, setFocus} = form;
 
   return (
-    <StackScreenLayout
+    <FormScreenLayout
       title={t(cardId ? 'cards.edit.editTitle' : 'cards.edit.newTitle')}
-      headerAction={
-        card && (
-          <HeaderDeleteButton
-            label={t('cards.edit.delete')}
-            onPress={() => openOverlay('delete')}
-          />
-        )
+      deleteButton={
+        card && {
+          label: t('cards.edit.delete'),
+          onPress: () => openOverlay('delete'),
+        }
       }
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={submitForm}
-        />
-      }
+      discardDialog={discardDialog}
+      isSaving={isSaving}
+      onSave={submitForm}
       onBack={() => navigation.goBack()}>
       <CardPreview control={control} />
       <FormTextField
@@ -90,7 +81,6 @@ export function CardEditScreen({
           onClose={closeOverlay}
         />
       )}
-      {discardDialog && <DiscardDialog {...discardDialog} />}
-    </StackScreenLayout>
+    </FormScreenLayout>
   );
 }

@@ -1,13 +1,10 @@
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@components/atoms/Button';
 import {FormTextField} from '@components/molecules/FormTextField';
-import {HeaderDeleteButton} from '@components/molecules/HeaderDeleteButton';
 import {DeleteCategoryPrompt} from '@components/organisms/DeleteCategoryPrompt';
-import {DiscardDialog} from '@components/organisms/DiscardDialog';
 import {SeriesScopeSheet} from '@components/organisms/SeriesScopeSheet';
-import {StackScreenLayout} from '@components/templates/StackScreenLayout';
+import {FormScreenLayout} from '@components/templates/FormScreenLayout';
 import {useOverlay} from '@hooks/useOverlay';
 import type {StackScreenProps} from '@navigation/routes';
 import {MccField} from './partials/MccField';
@@ -36,25 +33,19 @@ export function CategoryEditScreen({
   const {overlay, openOverlay, closeOverlay} = useOverlay<'delete'>();
 
   return (
-    <StackScreenLayout
+    <FormScreenLayout
       title={t(
         params.categoryId ? 'categoryEdit.editTitle' : 'categoryEdit.newTitle',
       )}
-      headerAction={
-        category && (
-          <HeaderDeleteButton
-            label={t('categoryEdit.delete')}
-            onPress={() => openOverlay('delete')}
-          />
-        )
+      deleteButton={
+        category && {
+          label: t('categoryEdit.delete'),
+          onPress: () => openOverlay('delete'),
+        }
       }
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={submitForm}
-        />
-      }
+      discardDialog={discardDialog}
+      isSaving={isSaving}
+      onSave={submitForm}
       onBack={() => navigation.goBack()}>
       <FormProvider {...form}>
         <PercentField cardId={params.cardId} />
@@ -94,7 +85,6 @@ export function CategoryEditScreen({
           onClose={closeOverlay}
         />
       )}
-      {discardDialog && <DiscardDialog {...discardDialog} />}
-    </StackScreenLayout>
+    </FormScreenLayout>
   );
 }

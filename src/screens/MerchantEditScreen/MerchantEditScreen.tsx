@@ -1,11 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@components/atoms/Button';
 import {FormTextField} from '@components/molecules/FormTextField';
-import {HeaderDeleteButton} from '@components/molecules/HeaderDeleteButton';
 import {DeleteDialog} from '@components/organisms/DeleteDialog';
-import {DiscardDialog} from '@components/organisms/DiscardDialog';
-import {StackScreenLayout} from '@components/templates/StackScreenLayout';
+import {FormScreenLayout} from '@components/templates/FormScreenLayout';
 import {useOverlay} from '@hooks/useOverlay';
 import type {StackScreenProps} from '@navigation/routes';
 import {CategoryField} from './partials/CategoryField';
@@ -24,25 +21,19 @@ export function MerchantEditScreen({
   const {control, setFocus} = form;
 
   return (
-    <StackScreenLayout
+    <FormScreenLayout
       title={t(
         params.merchantId ? 'mcc.shopEdit.editTitle' : 'mcc.shopEdit.newTitle',
       )}
-      headerAction={
-        merchant && (
-          <HeaderDeleteButton
-            label={t('mcc.shopEdit.delete')}
-            onPress={() => openOverlay('delete')}
-          />
-        )
+      deleteButton={
+        merchant && {
+          label: t('mcc.shopEdit.delete'),
+          onPress: () => openOverlay('delete'),
+        }
       }
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={submitForm}
-        />
-      }
+      discardDialog={discardDialog}
+      isSaving={isSaving}
+      onSave={submitForm}
       onBack={() => navigation.goBack()}>
       <MerchantPreview control={control} />
       <FormTextField
@@ -73,7 +64,6 @@ export function MerchantEditScreen({
           onClose={closeOverlay}
         />
       )}
-      {discardDialog && <DiscardDialog {...discardDialog} />}
-    </StackScreenLayout>
+    </FormScreenLayout>
   );
 }

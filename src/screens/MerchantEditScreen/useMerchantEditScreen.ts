@@ -27,7 +27,7 @@ export function useMerchantEditScreen(params: StackParamList['MerchantEdit']) {
     useEditForm<MerchantFormValues>({
       name: initialValues.name ?? '',
       mccCode: initialValues.mccCode ?? '',
-      categoryKey: initialValues.categoryKey ?? null,
+      categoryKey: merchant?.categoryKey ?? null,
     });
   const {isSaving, runSave} = useSave({
     onDuplicateName: message => showErrors([['name', message]]),
