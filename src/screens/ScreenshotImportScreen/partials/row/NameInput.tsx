@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -14,12 +15,12 @@ const PENCIL_GAP = 4;
 const VERTICAL_PADDING = 12;
 
 /** A name that wraps, so that all of it stays readable while it is edited. */
-export function NameInput({
-  label,
+export const NameInput = memo(function NameInput({
+  name,
   value,
   hasError,
   isFocusRequested,
-  onChangeText,
+  onEdit,
 }: RowInputProps) {
   const {t} = useTranslation();
   const {isFocused, focusProps} = useRequestedFocus(isFocusRequested);
@@ -42,7 +43,7 @@ export function NameInput({
       <InlineInput
         {...focusProps}
         multiline
-        label={label}
+        label={t('screenshot.row.name', {name})}
         variant="rowTitle"
         color={hasError ? 'error' : 'text'}
         value={value}
@@ -52,12 +53,12 @@ export function NameInput({
         scrollEnabled={false}
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
-        onChangeText={text => onChangeText(text.replaceAll('\n', ' '))}
+        onChangeText={text => onEdit({name: text.replaceAll('\n', ' ')})}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: {

@@ -1,3 +1,5 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {InlineInput} from '@components/atoms/InlineInput';
@@ -12,12 +14,14 @@ import {useRowMetrics} from './useRowMetrics';
 const NUMBER_WIDTH = 40;
 const SIGN_WIDTH = 24;
 
-export function PercentInput({
+export const PercentInput = memo(function PercentInput({
+  name,
+  value,
   hasError,
   isFocusRequested,
-  onChangeText,
-  ...inputProps
+  onEdit,
 }: RowInputProps) {
+  const {t} = useTranslation();
   const {colors} = useTheme();
   const {textScale} = useRowMetrics();
   const {isFocused, focusProps} = useRequestedFocus(isFocusRequested);
@@ -38,14 +42,17 @@ export function PercentInput({
         %
       </Text>
       <InlineInput
-        {...inputProps}
         {...focusProps}
+        label={t('screenshot.row.percent', {name})}
+        value={value}
         variant="rowTitle"
         placeholder="–"
         inputMode="decimal"
         enterKeyHint="done"
         selectTextOnFocus
-        onChangeText={text => onChangeText(text.trim().replace(/%$/, ''))}
+        onChangeText={text =>
+          onEdit({percentText: text.trim().replace(/%$/, '')})
+        }
         style={[
           styles.input,
           {
@@ -56,7 +63,7 @@ export function PercentInput({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {justifyContent: 'center', borderWidth: 1, borderRadius: radii.badge},

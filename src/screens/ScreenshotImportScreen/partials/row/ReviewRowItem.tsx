@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -73,9 +73,11 @@ export const ReviewRowItem = memo(function ReviewRowItem({
     ? []
     : listRowNotes(resolvedRow, context, explanation);
 
-  function editRow(edits: RowEdits) {
-    actions.editRow(row.id, edits);
-  }
+  // Stable, so that checking many rows at once does not render their inputs again.
+  const editRow = useCallback(
+    (edits: RowEdits) => actions.editRow(row.id, edits),
+    [actions, row.id],
+  );
 
   function toggleRow() {
     editRow({isChecked: !isChecked});
@@ -101,21 +103,19 @@ export const ReviewRowItem = memo(function ReviewRowItem({
         }
         iconButton={
           <RowIconButton
-            label={t('screenshot.row.menu', {name})}
+            name={name}
             icon={icon}
             status={status}
-            onPress={() => openOverlay('menu')}
+            onOpenSheet={openOverlay}
           />
         }
         nameInput={
           <NameInput
-            label={t('screenshot.row.name', {
-              name: candidate.name || t('screenshot.row.unnamed'),
-            })}
+            name={candidate.name || t('screenshot.row.unnamed')}
             value={getRowName(row)}
             hasError={isDuplicate || errors.name !== undefined}
             isFocusRequested={fieldToFocus === 'name'}
-            onChangeText={text => editRow({name: text})}
+            onEdit={editRow}
           />
         }
         notes={
@@ -130,17 +130,17 @@ export const ReviewRowItem = memo(function ReviewRowItem({
               name={name}
               status={status}
               condition={condition}
-              onPress={() => openOverlay('status')}
+              onOpenSheet={openOverlay}
             />
           </>
         }
         percentInput={
           <PercentInput
-            label={t('screenshot.row.percent', {name})}
+            name={name}
             value={percentText}
             hasError={errors.percent !== undefined}
             isFocusRequested={fieldToFocus === 'percent'}
-            onChangeText={text => editRow({percentText: text})}
+            onEdit={editRow}
           />
         }
       />

@@ -1,3 +1,5 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {getCategoryIconName, Icon} from '@components/atoms/Icon';
@@ -8,19 +10,23 @@ import {radii} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 
 interface RowIconButtonProps extends Pick<ResolvedRow, 'icon' | 'status'> {
-  label: string;
-  onPress: () => void;
+  name: string;
+  onOpenSheet: (sheet: 'menu') => void;
 }
 
-export function RowIconButton({
-  label,
+export const RowIconButton = memo(function RowIconButton({
+  name,
   icon,
   status,
-  onPress,
+  onOpenSheet,
 }: RowIconButtonProps) {
+  const {t} = useTranslation();
   const {colors} = useTheme();
   return (
-    <Touchable label={label} onPress={onPress} style={styles.button}>
+    <Touchable
+      label={t('screenshot.row.menu', {name})}
+      onPress={() => onOpenSheet('menu')}
+      style={styles.button}>
       <IconBadge
         icon={getCategoryIconName(icon)}
         tone={status === 'active' ? 'neutral' : 'warning'}
@@ -34,7 +40,7 @@ export function RowIconButton({
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {padding: 4},

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -11,15 +12,15 @@ const HIT_SLOP = {bottom: 12};
 
 interface StatusButtonProps extends Pick<ResolvedRow, 'status' | 'condition'> {
   name: string;
-  onPress: () => void;
+  onOpenSheet: (sheet: 'status') => void;
 }
 
 /** Says why a rate may not apply. Renders nothing for a plain active rate. */
-export function StatusButton({
+export const StatusButton = memo(function StatusButton({
   name,
   status,
   condition,
-  onPress,
+  onOpenSheet,
 }: StatusButtonProps) {
   const {t} = useTranslation();
   if (status === 'active' && !condition) {
@@ -33,7 +34,7 @@ export function StatusButton({
     <Touchable
       label={t('screenshot.row.changeStatus', {status: text, name})}
       hitSlop={HIT_SLOP}
-      onPress={onPress}
+      onPress={() => onOpenSheet('status')}
       style={styles.button}>
       <Text variant="caption" color="warning">
         {text}
@@ -41,7 +42,7 @@ export function StatusButton({
       <Icon name="chevron-down" size={16} color="warning" />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

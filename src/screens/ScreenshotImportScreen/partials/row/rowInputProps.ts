@@ -1,7 +1,10 @@
+import type {RowEdits} from '@domain/screenshot/review/reviewRow';
+
 export interface RowInputProps {
-  label: string;
+  /** Identifies the row to a screen reader. */
+  name: string;
   value: string;
   hasError: boolean;
   isFocusRequested: boolean;
-  onChangeText: (text: string) => void;
+  onEdit: (edits: RowEdits) => void;
 }
