@@ -1,7 +1,8 @@
 import path from 'node:path';
 
 import {readProjectFile} from '../contracts';
-import {findCaptures, findElements, listFiles, RESOURCE_DIRECTORY} from './androidProject';
+import {findCaptures, listFiles} from '../search';
+import {findElements, RESOURCE_DIRECTORY} from './androidProject';
 
 /** A resource that exists only under such a qualifier is missing on other devices. */
 const CONDITIONAL_DIRECTORY_PATTERN = /-(night|ru|v\d+)\b/;
@@ -15,15 +16,19 @@ function getResourcesDefinedBy(filePath: string) {
       .filter(element => element.parentNode?.nodeName === 'resources')
       .map(element => `${element.tagName}/${element.getAttribute('name')}`);
   }
-  const ids = type === 'layout' ? findCaptures(readProjectFile(filePath), /@\+(id\/\w+)/g) : [];
+  const ids =
+    type === 'layout'
+      ? findCaptures(readProjectFile(filePath), /@\+(id\/\w+)/g)
+      : [];
   return [`${type}/${path.parse(filePath).name}`, ...ids];
 }
 
 /** The "type/name" of each resource that every device has, including the fonts that Gradle copies. */
 export function getDefaultResources() {
-  const fonts = listFiles('src/assets/fonts', '.ttf').map(filePath => `font/${path.parse(filePath).name}`);
-  return ['.xml', '.png']
-    .flatMap(extension => listFiles(RESOURCE_DIRECTORY, extension))
+  const fonts = listFiles('src/assets/fonts', /\.ttf$/).map(
+    filePath => `font/${path.parse(filePath).name}`,
+  );
+  return listFiles(RESOURCE_DIRECTORY, /\.(png|xml)$/)
     .filter(filePath => !CONDITIONAL_DIRECTORY_PATTERN.test(filePath))
     .flatMap(getResourcesDefinedBy)
     .concat(fonts);
@@ -38,7 +43,8 @@ export function getXmlReferences(filePath: string) {
 
 /** The "type/name" of each app resource that a Kotlin file references. */
 export function getKotlinReferences(filePath: string) {
-  return findCaptures(readProjectFile(filePath), /(?<![\w.])R\.(\w+\.\w+)/g).map(
-    reference => reference.replace('.', '/'),
-  );
+  return findCaptures(
+    readProjectFile(filePath),
+    /(?<![\w.])R\.(\w+\.\w+)/g,
+  ).map(reference => reference.replace('.', '/'));
 }

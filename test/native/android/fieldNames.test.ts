@@ -1,8 +1,10 @@
 import {getFieldNames} from '../contracts';
-import {findCaptures, readKotlinFile} from './androidProject';
+import {findCaptures} from '../search';
+import {readKotlinFile} from './androidProject';
 
 const SNAPSHOT_TYPES_PATH = 'src/domain/widget/widgetSnapshot.ts';
-const REMINDER_TYPES_PATH = 'src/services/ReminderScheduler/ReminderScheduler.ts';
+const REMINDER_TYPES_PATH =
+  'src/services/ReminderScheduler/ReminderScheduler.ts';
 const RECOGNITION_TYPES_PATH = 'src/specs/NativeTextRecognizer.ts';
 
 const UNDISPLAYED_SNAPSHOT_FIELDS = ['generatedAt', 'percent'];
@@ -12,27 +14,38 @@ function getAccessedKeys(filePath: string, functionName: string) {
   const keys = readKotlinFile(filePath)
     .split(/\bfun /)
     .filter(declaration => declaration.startsWith(`${functionName}(`))
-    .flatMap(declaration => findCaptures(declaration, /(?:get|put)\w+\("(\w+)"/g));
+    .flatMap(declaration =>
+      findCaptures(declaration, /(?:get|put)\w+\("(\w+)"/g),
+    );
   return new Set(keys);
 }
 
 describe('field names in Kotlin', () => {
-  it.each(['WidgetSnapshot', 'WidgetMonth', 'WidgetCard', 'WidgetCategory', 'WidgetTopCategory', 'WidgetLabels'])(
-    'reads the displayed fields of %s',
-    typeName => {
-      const expected = getFieldNames(SNAPSHOT_TYPES_PATH, typeName).filter(
-        name => !UNDISPLAYED_SNAPSHOT_FIELDS.includes(name),
-      );
+  it.each([
+    'WidgetSnapshot',
+    'WidgetMonth',
+    'WidgetCard',
+    'WidgetCategory',
+    'WidgetTopCategory',
+    'WidgetLabels',
+  ])('reads the displayed fields of %s', typeName => {
+    const expected = getFieldNames(SNAPSHOT_TYPES_PATH, typeName).filter(
+      name => !UNDISPLAYED_SNAPSHOT_FIELDS.includes(name),
+    );
 
-      expect(getAccessedKeys('widget/WidgetSnapshotParsing.kt', `parse${typeName}`)).toEqual(new Set(expected));
+    expect(
+      getAccessedKeys('widget/WidgetSnapshotParsing.kt', `parse${typeName}`),
+    ).toEqual(new Set(expected));
+  });
+
+  it.each(['ReminderSchedule', 'Reminder'])(
+    'reads the fields of %s',
+    typeName => {
+      expect(
+        getAccessedKeys('reminder/ReminderSchedule.kt', `parse${typeName}`),
+      ).toEqual(new Set(getFieldNames(REMINDER_TYPES_PATH, typeName)));
     },
   );
-
-  it.each(['ReminderSchedule', 'Reminder'])('reads the fields of %s', typeName => {
-    expect(getAccessedKeys('reminder/ReminderSchedule.kt', `parse${typeName}`)).toEqual(
-      new Set(getFieldNames(REMINDER_TYPES_PATH, typeName)),
-    );
-  });
 
   it.each([
     ['ImageInfo', 'ImageFile.kt', 'ImageFile.toImageInfoMap'],

@@ -1,7 +1,12 @@
 import path from 'node:path';
 
 import {URL_SCHEME} from '../contracts';
-import {findAttributeValues, findElements, MAIN_MANIFEST_PATH, readKotlinFile} from './androidProject';
+import {
+  findAttributeValues,
+  findElements,
+  MAIN_MANIFEST_PATH,
+  readKotlinFile,
+} from './androidProject';
 
 const classNames = ['application', 'activity', 'receiver'].flatMap(tagName =>
   findAttributeValues(MAIN_MANIFEST_PATH, tagName, 'android:name'),
@@ -18,11 +23,15 @@ describe('Android manifest', () => {
   it.each(classNames)('names an existing class in %s', className => {
     const classPath = className.replaceAll('.', '/');
 
-    expect(readKotlinFile(`${classPath}.kt`)).toContain(`\nclass ${path.basename(classPath)} :`);
+    expect(readKotlinFile(`${classPath}.kt`)).toContain(
+      `\nclass ${path.basename(classPath)} :`,
+    );
   });
 
   it('registers the URL scheme', () => {
-    expect(findAttributeValues(MAIN_MANIFEST_PATH, 'data', 'android:scheme')).toEqual([URL_SCHEME]);
+    expect(
+      findAttributeValues(MAIN_MANIFEST_PATH, 'data', 'android:scheme'),
+    ).toEqual([URL_SCHEME]);
   });
 
   it.each(['.widget.CashbackWidgetProvider', '.reminder.ReminderReceiver'])(

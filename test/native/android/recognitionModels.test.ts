@@ -1,13 +1,19 @@
 import path from 'node:path';
 
 import {planPagePasses} from '@domain/screenshot/recognition/planPagePasses';
-import {listFiles, SOURCE_DIRECTORY} from './androidProject';
+import {listFiles} from '../search';
+import {SOURCE_DIRECTORY} from './androidProject';
 
 describe('Android recognition models', () => {
   it('bundles a model for each language that a pass requests', () => {
     const passes = planPagePasses({width: 1080, height: 2400});
-    const modelPaths = listFiles(`${SOURCE_DIRECTORY}/main/assets/tessdata`, '.traineddata');
+    const modelPaths = listFiles(
+      `${SOURCE_DIRECTORY}/main/assets/tessdata`,
+      /\.traineddata$/,
+    );
 
-    expect(new Set(modelPaths.map(filePath => path.parse(filePath).name))).toEqual(new Set(passes.map(pass => pass.language)));
+    expect(
+      new Set(modelPaths.map(filePath => path.parse(filePath).name)),
+    ).toEqual(new Set(passes.map(pass => pass.language)));
   });
 });

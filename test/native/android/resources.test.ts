@@ -1,14 +1,25 @@
 import path from 'node:path';
 
-import {parseXmlFile} from '../contracts';
-import {findAttributeValues, findElements, KOTLIN_DIRECTORY, listFiles, RESOURCE_DIRECTORY, SOURCE_DIRECTORY} from './androidProject';
-import {getDefaultResources, getKotlinReferences, getXmlReferences} from './androidResources';
+import {parseXmlFile, readProjectFile} from '../contracts';
+import {findCaptures, listFiles} from '../search';
+import {
+  findAttributeValues,
+  findElements,
+  KOTLIN_DIRECTORY,
+  RESOURCE_DIRECTORY,
+  SOURCE_DIRECTORY,
+} from './androidProject';
+import {
+  getDefaultResources,
+  getKotlinReferences,
+  getXmlReferences,
+} from './androidResources';
 
 const ENGLISH_STRINGS_PATH = `${RESOURCE_DIRECTORY}/values/strings.xml`;
 const RUSSIAN_STRINGS_PATH = `${RESOURCE_DIRECTORY}/values-ru/strings.xml`;
 
-const xmlFiles = listFiles(SOURCE_DIRECTORY, '.xml');
-const kotlinFiles = listFiles(KOTLIN_DIRECTORY, '.kt');
+const xmlFiles = listFiles(SOURCE_DIRECTORY, /\.xml$/);
+const kotlinFiles = listFiles(KOTLIN_DIRECTORY, /\.kt$/);
 
 function findMissing(required: string[], available: string[]) {
   return required.filter(name => !available.includes(name));
@@ -32,17 +43,39 @@ describe('Android resources', () => {
   });
 
   it('has no unused resource', () => {
-    const references = [...xmlFiles.flatMap(getXmlReferences), ...kotlinFiles.flatMap(getKotlinReferences)];
+    const references = [
+      ...xmlFiles.flatMap(getXmlReferences),
+      ...kotlinFiles.flatMap(getKotlinReferences),
+    ];
 
     expect(findMissing(getDefaultResources(), references)).toEqual([]);
   });
 
   it('builds widget layouts only from views that RemoteViews inflates', () => {
-    const viewNames = listFiles(path.join(RESOURCE_DIRECTORY, 'layout'), '.xml')
+    const viewNames = listFiles(
+      path.join(RESOURCE_DIRECTORY, 'layout'),
+      /\.xml$/,
+    )
       .flatMap(filePath => findElements(filePath, '*'))
       .map(element => element.tagName);
 
-    expect(findMissing(viewNames, ['FrameLayout', 'ImageView', 'LinearLayout', 'TextView'])).toEqual([]);
+    expect(
+      findMissing(viewNames, [
+        'FrameLayout',
+        'ImageView',
+        'LinearLayout',
+        'TextView',
+      ]),
+    ).toEqual([]);
+  });
+
+  // A method that is not remotable fails only in the launcher, and on some API levels.
+  it('calls no widget view method by its name as a string', () => {
+    const methodNames = kotlinFiles.flatMap(filePath =>
+      findCaptures(readProjectFile(filePath), /"(set[A-Z]\w+)"/g),
+    );
+
+    expect(methodNames).toEqual([]);
   });
 });
 
@@ -52,13 +85,17 @@ describe('Android strings', () => {
       .filter(element => element.getAttribute('translatable') !== 'false')
       .map(element => element.getAttribute('name'));
 
-    expect(findAttributeValues(RUSSIAN_STRINGS_PATH, 'string', 'name')).toEqual(englishNames);
+    expect(findAttributeValues(RUSSIAN_STRINGS_PATH, 'string', 'name')).toEqual(
+      englishNames,
+    );
   });
 
   it.each([ENGLISH_STRINGS_PATH, RUSSIAN_STRINGS_PATH])(
     '%s has no unescaped apostrophe, which fails the build',
     filePath => {
-      expect(parseXmlFile(filePath).documentElement?.textContent).not.toMatch(/(?<!\\)'/);
+      expect(parseXmlFile(filePath).documentElement?.textContent).not.toMatch(
+        /(?<!\\)'/,
+      );
     },
   );
 });

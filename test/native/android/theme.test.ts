@@ -1,10 +1,17 @@
 import {darkColors, lightColors} from '@theme/colors';
 import {FONT_FAMILY} from '@theme/typography';
-import {findElements, readKotlinFile, RESOURCE_DIRECTORY} from './androidProject';
+import {
+  findElements,
+  readKotlinFile,
+  RESOURCE_DIRECTORY,
+} from './androidProject';
 
 function readColors(directoryName: string) {
   return Object.fromEntries(
-    findElements(`${RESOURCE_DIRECTORY}/${directoryName}/colors.xml`, 'color').map(color => [color.getAttribute('name'), color.textContent]),
+    findElements(
+      `${RESOURCE_DIRECTORY}/${directoryName}/colors.xml`,
+      'color',
+    ).map(color => [color.getAttribute('name'), color.textContent]),
   );
 }
 
@@ -24,6 +31,8 @@ describe('Android theme', () => {
   });
 
   it('registers the font family that JavaScript uses', () => {
-    expect(readKotlinFile('MainApplication.kt')).toContain(`addCustomFont(this, "${FONT_FAMILY}"`);
+    expect(readKotlinFile('MainApplication.kt')).toContain(
+      `addCustomFont(this, "${FONT_FAMILY}"`,
+    );
   });
 });

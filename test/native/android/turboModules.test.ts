@@ -1,5 +1,6 @@
 import {CODEGEN_CONFIG, getTurboModules, readProjectFile} from '../contracts';
-import {findCaptures, KOTLIN_DIRECTORY, listFiles, readKotlinFile} from './androidProject';
+import {findCaptures, listFiles} from '../search';
+import {KOTLIN_DIRECTORY, readKotlinFile} from './androidProject';
 
 /** The Kotlin type that codegen requires for each parameter type in src/specs. */
 const KOTLIN_TYPES = new Map<string | undefined, string>([
@@ -9,10 +10,15 @@ const KOTLIN_TYPES = new Map<string | undefined, string>([
 
 describe.each(getTurboModules())('$name on Android', ({name, methods}) => {
   const className = `${name.replace('Native', '')}Module`;
-  const source = listFiles(KOTLIN_DIRECTORY, `${className}.kt`).map(readProjectFile).join('');
+  const source = listFiles(KOTLIN_DIRECTORY, /\.kt$/)
+    .filter(filePath => filePath.endsWith(`${className}.kt`))
+    .map(readProjectFile)
+    .join('');
 
   it('imports its base class from the codegen package', () => {
-    expect(source).toContain(`import ${CODEGEN_CONFIG.android.javaPackageName}.${name}Spec\n`);
+    expect(source).toContain(
+      `import ${CODEGEN_CONFIG.android.javaPackageName}.${name}Spec\n`,
+    );
   });
 
   it('overrides exactly the methods that codegen declares', () => {
@@ -23,16 +29,22 @@ describe.each(getTurboModules())('$name on Android', ({name, methods}) => {
       return `${method.name}(${[...parameters, 'promise: Promise'].join(', ')})`;
     });
 
-    expect(findCaptures(source, /override fun (.+: Promise\))/g)).toEqual(expected);
+    expect(findCaptures(source, /override fun (.+: Promise\))/g)).toEqual(
+      expected,
+    );
   });
 
   it('is registered in the app’s package', () => {
-    expect(readKotlinFile('WhichbackPackage.kt')).toContain(`${name}Spec.NAME to ::${className}`);
+    expect(readKotlinFile('WhichbackPackage.kt')).toContain(
+      `${name}Spec.NAME to ::${className}`,
+    );
   });
 });
 
 describe('MainApplication', () => {
   it('adds the app’s package to the React host', () => {
-    expect(readKotlinFile('MainApplication.kt')).toContain('add(WhichbackPackage())');
+    expect(readKotlinFile('MainApplication.kt')).toContain(
+      'add(WhichbackPackage())',
+    );
   });
 });

@@ -1,5 +1,5 @@
 import {getFieldNames, readProjectFile} from '../contracts';
-import {findCaptures} from './iosFiles';
+import {findCaptures} from '../search';
 import {getDictionaryKeys, getPropertyNames} from './swiftSource';
 
 const MODULES_DIRECTORY = 'ios/Whichback/Modules';

@@ -1,33 +1,17 @@
-import {readdirSync} from 'node:fs';
-import path from 'node:path';
 import {Element} from '@xmldom/xmldom';
 
-import {parseXmlFile, PROJECT_DIRECTORY} from '../contracts';
+import {parseXmlFile} from '../contracts';
+import {listFiles} from '../search';
 
 export const APP_TARGET = 'Whichback';
 export const WIDGET_TARGET = 'WhichbackWidget';
 export const TARGETS = [APP_TARGET, WIDGET_TARGET];
-
-/** Paths under `directory` that match `pattern`, relative to the project's root. */
-export function listFiles(directory: string, pattern: RegExp) {
-  return readdirSync(path.join(PROJECT_DIRECTORY, directory), {
-    encoding: 'utf8',
-    recursive: true,
-  })
-    .map(filePath => path.join(directory, filePath))
-    .filter(filePath => pattern.test(filePath));
-}
 
 /** Leaves out what CocoaPods and Xcode generate in ios/. */
 export function listIosFiles(pattern: RegExp) {
   return [...TARGETS, 'Shared', 'Whichback.xcodeproj']
     .flatMap(directory => listFiles(`ios/${directory}`, pattern))
     .filter(filePath => !filePath.includes('xcuserdata'));
-}
-
-/** The first capture group of each match of `pattern`. */
-export function findCaptures(text: string, pattern: RegExp) {
-  return [...text.matchAll(pattern)].map(match => match[1]);
 }
 
 function getChildElements(element) {

@@ -1,6 +1,7 @@
 import packageJson from '../../../package.json';
 import {readProjectFile} from '../contracts';
-import {listFiles, listIosFiles, parsePlistFile, TARGETS} from './iosFiles';
+import {listFiles} from '../search';
+import {listIosFiles, parsePlistFile, TARGETS} from './iosFiles';
 
 function readApiReasons(filePath) {
   return parsePlistFile(filePath).NSPrivacyAccessedAPITypes.flatMap(api =>

@@ -2,10 +2,9 @@ import path from 'node:path';
 
 import {LANGUAGES} from '@domain/text/language';
 import {readProjectFile} from '../contracts';
+import {findCaptures, listFiles} from '../search';
 import {
   APP_TARGET,
-  findCaptures,
-  listFiles,
   listIosFiles,
   parsePlistFile,
   TARGETS,

@@ -1,12 +1,6 @@
 import {APP_VERSION, readProjectFile} from '../contracts';
-import {
-  APP_TARGET,
-  findCaptures,
-  listFiles,
-  parsePlistFile,
-  TARGETS,
-  WIDGET_TARGET,
-} from './iosFiles';
+import {findCaptures, listFiles} from '../search';
+import {APP_TARGET, parsePlistFile, TARGETS, WIDGET_TARGET} from './iosFiles';
 import {
   CONFIGURATIONS,
   getBuildSettings,

@@ -9,7 +9,8 @@ import {
   PROJECT_DIRECTORY,
   readProjectFile,
 } from '../contracts';
-import {findCaptures, listIosFiles} from './iosFiles';
+import {findCaptures} from '../search';
+import {listIosFiles} from './iosFiles';
 
 const SPEC_HEADER_PATH = `${CODEGEN_CONFIG.name}/${CODEGEN_CONFIG.name}.h`;
 
