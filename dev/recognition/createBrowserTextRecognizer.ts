@@ -1,9 +1,9 @@
 import workerPath from 'tesseract.js/dist/worker.min.js?url';
 import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
 
+import type {RecognitionPass} from '@domain/screenshot/recognition/recognitionPass';
 import {createTextRecognizer} from '@services/TextRecognizer/createTextRecognizer';
 import type {TextRecognizer} from '@services/TextRecognizer/TextRecognizer';
-import type {RecognitionPass} from '@domain/screenshot/recognition/recognitionPass';
 import type {ImageInfo} from '@services/TextRecognizer/WordRecognizer';
 import {
   createTesseractWordRecognizer,

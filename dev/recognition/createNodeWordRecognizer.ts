@@ -1,6 +1,6 @@
+import {stat} from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import {stat} from 'node:fs/promises';
 
 import type {RecognitionPass} from '@domain/screenshot/recognition/recognitionPass';
 import type {ImageInfo} from '@services/TextRecognizer/WordRecognizer';

@@ -1,8 +1,8 @@
 import Tesseract from 'tesseract.js';
 
-import type {WordRecognizer} from '@services/TextRecognizer/WordRecognizer';
-import type {RecognitionPass} from '@domain/screenshot/recognition/recognitionPass';
 import type {Word} from '@domain/screenshot/geometry/word';
+import type {RecognitionPass} from '@domain/screenshot/recognition/recognitionPass';
+import type {WordRecognizer} from '@services/TextRecognizer/WordRecognizer';
 import {type GrayImage, removeBackground} from './removeBackground';
 
 export interface RgbaImage {

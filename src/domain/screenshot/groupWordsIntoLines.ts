@@ -1,8 +1,8 @@
-import {type Box, getCenterX, isSameRow} from './geometry/box';
-import {linkIntoChains} from './geometry/neighbors';
+import {linkIntoChains} from './geometry/linkIntoChains';
+import {listRowNeighbors} from './geometry/neighbors';
+import type {Word} from './geometry/word';
 import {analyzeLayout} from './layout/analyzeLayout';
 import type {Label} from './layout/buildLabels';
-import type {Word} from './geometry/word';
 import {introducesList} from './text/applyListRates';
 import {CELL_SEPARATOR} from './text/parseLine';
 
@@ -21,7 +21,10 @@ export function groupWordsIntoLines(words: readonly Word[]): string[] {
       .filter(label => label.kind !== 'rate' || introducesList(label.text))
       .map(label => ({...label, line: formatLine([label])})),
   ];
-  return linkIntoChains(rows, isNextInRow)
+  return linkIntoChains(
+    listRowNeighbors(rows),
+    (row, next) => next.left > row.left,
+  )
     .flat()
     .map(row => row.line);
 }
@@ -31,8 +34,4 @@ function formatLine(labels: readonly Label[]): string {
     ...labels.map(label => label.text),
     ...labels.flatMap(label => label.subtitles),
   ].join(CELL_SEPARATOR);
-}
-
-function isNextInRow(box: Box, next: Box): boolean {
-  return getCenterX(next) > getCenterX(box) && isSameRow(box, next);
 }

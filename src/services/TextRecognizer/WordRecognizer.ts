@@ -1,8 +1,8 @@
+import type {Word} from '@domain/screenshot/geometry/word';
 import type {
   ImageSize,
   RecognitionPass,
 } from '@domain/screenshot/recognition/recognitionPass';
-import type {Word} from '@domain/screenshot/geometry/word';
 
 export interface ImageInfo extends ImageSize {
   byteCount: number;

@@ -38,7 +38,15 @@ export function getVerticalGap(first: Box, second: Box): number {
   );
 }
 
-/** Whether the boxes share more than half of the lower one's height. */
+/** Zero when the boxes touch or overlap. */
+export function getDistance(first: Box, second: Box): number {
+  return (
+    Math.max(0, getHorizontalGap(first, second)) +
+    Math.max(0, getVerticalGap(first, second))
+  );
+}
+
+/** Whether the boxes share more than half of the shorter one's height. */
 export function isSameRow(first: Box, second: Box): boolean {
   const minHeight = Math.min(first.height, second.height);
   return -getVerticalGap(first, second) > minHeight / 2;

@@ -2,13 +2,13 @@ import type {Word} from './word';
 
 /** Typical advances of sans-serif typefaces, in em. */
 const ADVANCES: [characters: string, advanceEm: number][] = [
-  ["iljI.,:;!|'’·", 0.25],
-  ['ftr()-/', 0.35],
-  ['cksvxyzгзкстухэ1J', 0.5],
-  ['ABCKPRVXYАБВКЛРСУХЧЭЯ&', 0.63],
-  ['DGHNOQUДИЙОПЦмфы', 0.71],
-  ['wжшщюФ', 0.78],
-  ['mMWЖМШЩЫЮ%—', 0.87],
+  [" iljI.,:;!|'’·", 0.25],
+  ['ftr()-/', 0.34],
+  ['Jгт', 0.43],
+  ['cksvxyzзксухэГ', 0.5],
+  ['ABCEKPRSTVXYZийцъАБВЕЗКЛРСТУХЧЭЯ', 0.62],
+  ['DGHNOQUwжмфыюДИЙНОПФЦ&', 0.72],
+  ['mMWшщЖМШЩЫЮ%—', 0.85],
 ];
 const DEFAULT_ADVANCE_EM = 0.56;
 /** A word's box leaves out the space before its first glyph and after its last. */
@@ -21,18 +21,16 @@ const ADVANCE_BY_CHARACTER = new Map(
 );
 
 /**
- * Estimates the font size of `words` from their widths. Heights would not do:
+ * Estimates the font size of `text` from its `width`. Heights would not do:
  * Tesseract's depend on the letters, and Vision's are those of the whole line.
  */
-export function estimateFontSize(words: readonly Word[]): number {
-  let width = 0;
-  let widthEm = 0;
-  for (const word of words) {
-    width += word.width;
-    widthEm -= SIDE_BEARINGS_EM;
-    for (const character of word.text) {
-      widthEm += ADVANCE_BY_CHARACTER.get(character) ?? DEFAULT_ADVANCE_EM;
-    }
+export function estimateFontSize({
+  text,
+  width,
+}: Pick<Word, 'text' | 'width'>): number {
+  let widthEm = -SIDE_BEARINGS_EM;
+  for (const character of text) {
+    widthEm += ADVANCE_BY_CHARACTER.get(character) ?? DEFAULT_ADVANCE_EM;
   }
   return width / widthEm;
 }

@@ -1,6 +1,8 @@
 import {uniteBoxes} from '../geometry/box';
-import {linkIntoChains} from '../geometry/neighbors';
-import {NAME_SCORES} from '../text/scoreName';
+import {linkIntoChains} from '../geometry/linkIntoChains';
+import {listNeighbors} from '../geometry/neighbors';
+import {isRecognizedName, NAME_SCORES} from '../text/scoreName';
+import {isSentenceCase} from '../text/wrapping';
 import type {Paragraph} from './buildParagraphs';
 import {isStacked} from './textBlock';
 
@@ -11,10 +13,10 @@ export interface Label extends Paragraph {
 
 /** Text that could be the next row's name must be closer than other text. */
 const MAX_SUBTITLE_GAPS_EM = {nameLike: 1, other: 1.3};
-const MAX_SUBTITLE_FONT_SIZE_RATIO = 0.93;
+const MAX_FONT_SIZE_RATIOS = {description: 1.02, other: 0.93};
 
 export function buildLabels(paragraphs: readonly Paragraph[]): Label[] {
-  return linkIntoChains(paragraphs, isSubtitle).map(chain => ({
+  return linkIntoChains(listNeighbors(paragraphs), isSubtitle).map(chain => ({
     ...chain[0],
     ...uniteBoxes(chain),
     subtitles: chain.slice(1).map(subtitle => subtitle.text),
@@ -32,8 +34,11 @@ function isSubtitle(title: Paragraph, next: Paragraph): boolean {
   if (title.nameScore === NAME_SCORES.none) {
     return title.kind === 'rate' && next.kind === 'text' && next.name === '';
   }
-  return (
-    !isNameLike ||
-    next.fontSize <= MAX_SUBTITLE_FONT_SIZE_RATIO * title.fontSize
-  );
+  const isDescription =
+    next.kind === 'text' &&
+    isSentenceCase(next.text) &&
+    !isRecognizedName(next.name);
+  const maxRatio =
+    MAX_FONT_SIZE_RATIOS[isDescription ? 'description' : 'other'];
+  return !isNameLike || next.fontSize <= maxRatio * title.fontSize;
 }

@@ -1,11 +1,14 @@
 import {uniteBoxes} from '../geometry/box';
-import {type Chain, linkIntoChains} from '../geometry/neighbors';
+import {type Chain, linkIntoChains} from '../geometry/linkIntoChains';
+import {listNeighbors} from '../geometry/neighbors';
+import {introducesList} from '../text/applyListRates';
 import {extractName} from '../text/extractName';
 import {isKnownName} from '../text/knownNames';
 import {isBareRate, parseLine} from '../text/parseLine';
 import {NAME_SCORES, scoreName} from '../text/scoreName';
 import {
   isIncomplete,
+  isSentenceCase,
   joinWrappedText,
   startsInLowerCase,
 } from '../text/wrapping';
@@ -26,14 +29,14 @@ export interface Paragraph extends TextBlock {
 
 const MAX_LINE_GAP_EM = 0.95;
 /** The least font size ratio of two lines, by how strongly their wording links them. */
-const MIN_FONT_SIZE_RATIOS = {certain: 0.75, likely: 0.87, possible: 0.93};
+const MIN_FONT_SIZE_RATIOS = {certain: 0.75, likely: 0.87, possible: 0.91};
 
 /** Joins the `phrases` of each wrapped name or sentence. */
 export function buildParagraphs(phrases: readonly TextBlock[]): Paragraph[] {
-  return linkIntoChains(
-    phrases.map(phrase => createParagraph([phrase])),
-    isContinuation,
-  ).map(lines => (lines.length > 1 ? createParagraph(lines) : lines[0]));
+  const lines = phrases.map(phrase => createParagraph([phrase]));
+  return linkIntoChains(listNeighbors(lines), isContinuation).map(chain =>
+    chain.length > 1 ? createParagraph(chain) : chain[0],
+  );
 }
 
 function createParagraph(lines: Chain<TextBlock>): Paragraph {
@@ -82,6 +85,8 @@ function isContinuation(
     Math.min(next.nameScore, scoreName(`${line.name} ${next.name}`)) >=
       NAME_SCORES.plausible &&
     !line.text.endsWith('%') &&
+    !introducesList(line.text) &&
+    !isSentenceCase(next.name) &&
     !hasRoomForNextWord(line, next, neighbors)
   );
 }

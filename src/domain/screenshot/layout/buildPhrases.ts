@@ -1,14 +1,14 @@
-import {type Box, getCenterY, isSameRow, uniteBoxes} from '../geometry/box';
+import {type Box, getCenterY, uniteBoxes} from '../geometry/box';
 import {chainWords} from '../geometry/chainWords';
 import {estimateFontSize} from '../geometry/estimateFontSize';
-import {listNeighbors} from '../geometry/neighbors';
+import {listRowNeighbors} from '../geometry/neighbors';
 import {getConfidenceThreshold, type Word} from '../geometry/word';
 import {correctLookalikes} from '../text/correctLookalikes';
 import {startsWithClock} from '../text/statusBar';
 import {removeIcons} from './removeIcons';
 import type {TextBlock} from './textBlock';
 
-const MAX_WORD_HEIGHT_EM = 1.1;
+const MAX_WORD_HEIGHT_EM = 0.95;
 
 /** Joins `words` that are a space apart, leaving out icons and the status bar. */
 export function buildPhrases(words: readonly Word[]): TextBlock[] {
@@ -21,29 +21,28 @@ export function buildPhrases(words: readonly Word[]): TextBlock[] {
 }
 
 function createPhrase(words: readonly Word[]): TextBlock {
-  const fontSize = estimateFontSize(words);
+  const text = correctLookalikes(words.map(word => word.text).join(' '));
+  const fontSize = estimateFontSize({text, width: uniteBoxes(words).width});
   return {
     ...uniteBoxes(
       words.map(word => limitHeight(word, MAX_WORD_HEIGHT_EM * fontSize)),
     ),
-    text: correctLookalikes(words.map(word => word.text).join(' ')),
+    text,
     fontSize,
   };
 }
 
-/** A word's box may take in the outline of its badge. */
+/** Vision's boxes include the line spacing, and Tesseract's may include a badge's outline. */
 function limitHeight(box: Box, maxHeight: number): Box {
   const height = Math.min(box.height, maxHeight);
   return {...box, top: getCenterY(box) - height / 2, height};
 }
 
 function removeStatusBar(phrases: readonly TextBlock[]): TextBlock[] {
-  const clocks = new Set(phrases.filter(({text}) => startsWithClock(text)));
-  return listNeighbors(phrases)
+  return listRowNeighbors(phrases)
     .filter(
       ([phrase, neighbors]) =>
-        !clocks.has(phrase) &&
-        !neighbors.some(other => clocks.has(other) && isSameRow(phrase, other)),
+        ![phrase, ...neighbors].some(({text}) => startsWithClock(text)),
     )
     .map(([phrase]) => phrase);
 }

@@ -2,19 +2,22 @@ import {
   type Box,
   getCenterX,
   getCenterY,
+  getDistance,
   getHorizontalGap,
   getRight,
   getVerticalGap,
   isSameRow,
   uniteBoxes,
 } from '../geometry/box';
-import {getDistance, listNeighbors} from '../geometry/neighbors';
+import {listNeighbors} from '../geometry/neighbors';
 import {NAME_SCORES} from '../text/scoreName';
 import type {Label} from './buildLabels';
 import {isAligned} from './textBlock';
 
 /** Where a name is, seen from its rate. */
-type Direction = 'left' | 'right' | 'above' | 'below';
+const DIRECTIONS = ['left', 'right', 'above', 'below'] as const;
+
+type Direction = (typeof DIRECTIONS)[number];
 
 /** A rate and a name that may be its own. The box includes both. */
 export interface Pairing extends Box {
@@ -26,9 +29,12 @@ export interface Pairing extends Box {
 }
 
 const MAX_VERTICAL_GAP_EM = 7;
-const CLOSE_GAP_EM = 1.2;
-/** Lists put a name and its rate at opposite ends of a row, so distance counts little there. */
-const MIN_ROW_WEIGHT = 0.8;
+const CLOSE_GAP_EM = 1.1;
+/**
+ * The weight of a distant name. Lists put a name and its rate at opposite ends
+ * of a row, and tiles put the rate at the top more often than at the bottom.
+ */
+const DISTANT_WEIGHTS = {left: 0.8, right: 0.8, above: 0.38, below: 0.5};
 const UNALIGNED_WEIGHT = 0.8;
 /** The sideways gap that halves the weight of a name above or below. */
 const HALF_WEIGHT_GAP_EM = 15;
@@ -40,41 +46,46 @@ export function listPairings(labels: readonly Label[]): Pairing[] {
   );
   return listNeighbors(ratesAndNames)
     .filter(([label]) => label.kind === 'rate')
-    .flatMap(([rate, neighbors]) =>
-      findNearestLabels(rate, neighbors)
-        .filter(({name}) => name.kind === 'text')
-        .map(({direction, name}) => ({
-          ...uniteBoxes([rate, name]),
-          rate,
-          name,
-          direction,
-          weight: name.nameScore * weighPosition(rate, name),
-        })),
-    );
+    .flatMap(([rate, neighbors]) => listRatePairings(rate, neighbors));
 }
 
-/** A badge in a tile's corner is diagonal to its name, so diagonal labels do not hide others or the reverse. */
-function findNearestLabels(
-  rate: Label,
-  neighbors: readonly Label[],
-): Pick<Pairing, 'name' | 'direction'>[] {
-  const labelBySector = new Map<string, Pick<Pairing, 'name' | 'direction'>>();
-  const nearestFirst = [...neighbors].sort(
+function listRatePairings(rate: Label, neighbors: readonly Label[]): Pairing[] {
+  const directions = neighbors.map(label => getDirection(rate, label));
+  return DIRECTIONS.flatMap(direction =>
+    findNearestLabels(
+      rate,
+      neighbors.filter((_, index) => directions[index] === direction),
+    )
+      .filter(label => label.kind === 'text')
+      .map(name => ({
+        ...uniteBoxes([rate, name]),
+        rate,
+        name,
+        direction,
+        weight: name.nameScore * weighPosition(rate, name, direction),
+      })),
+  );
+}
+
+/**
+ * Returns the nearest of `labels`, and also a diagonal one, as a name is to the
+ * badge in its tile's corner, unless that is beside the label in line with `rate`.
+ */
+function findNearestLabels(rate: Label, labels: readonly Label[]): Label[] {
+  const nearestFirst = [...labels].sort(
     (first, second) => getDistance(rate, first) - getDistance(rate, second),
   );
-  for (const name of nearestFirst) {
-    const direction = getDirection(rate, name);
-    const sector = `${direction} ${getHorizontalGap(rate, name) > 0}`;
-    if (direction && !labelBySector.has(sector)) {
-      labelBySector.set(sector, {name, direction});
-    }
-  }
-  return [...labelBySector.values()];
+  const inLine = nearestFirst.find(label => getHorizontalGap(rate, label) <= 0);
+  const toSide = nearestFirst.find(label => getHorizontalGap(rate, label) > 0);
+  const isNextTile = inLine && toSide && isSameRow(inLine, toSide);
+  return (isNextTile ? [inLine] : [inLine, toSide]).filter(
+    label => label !== undefined,
+  );
 }
 
 /** Returns null when `label` cannot be in the row or tile of `rate`. */
 function getDirection(rate: Label, label: Label): Direction | null {
-  if (isSameRow(rate, label)) {
+  if (getVerticalGap(rate, label) < 0 && getHorizontalGap(rate, label) > 0) {
     return getCenterX(label) < getCenterX(rate) ? 'left' : 'right';
   }
   const isNear =
@@ -85,20 +96,21 @@ function getDirection(rate: Label, label: Label): Direction | null {
   return getCenterY(label) < getCenterY(rate) ? 'above' : 'below';
 }
 
-function weighPosition(rate: Label, name: Label): number {
+function weighPosition(rate: Label, name: Label, direction: Direction): number {
   const horizontalGapEm =
     Math.max(0, getHorizontalGap(rate, name)) / name.fontSize;
   const verticalGapEm = Math.max(0, getVerticalGap(rate, name)) / name.fontSize;
-  if (isSameRow(rate, name)) {
-    return Math.max(MIN_ROW_WEIGHT, weighGap(horizontalGapEm));
+  if (direction === 'left' || direction === 'right') {
+    return weighGap(horizontalGapEm, direction);
   }
   const alignmentWeight = isAligned(name, rate)
     ? 1
     : UNALIGNED_WEIGHT / (1 + horizontalGapEm / HALF_WEIGHT_GAP_EM);
-  return alignmentWeight * weighGap(verticalGapEm);
+  return alignmentWeight * weighGap(verticalGapEm, direction);
 }
 
-/** Falls from 1 to 0.5 around `CLOSE_GAP_EM`: close text belongs together, but one wide gap is as good as another. */
-function weighGap(gapEm: number): number {
-  return 0.5 + 0.5 / (1 + (gapEm / CLOSE_GAP_EM) ** 4);
+/** Falls steeply around `CLOSE_GAP_EM`: close text belongs together, but one wide gap is as good as another. */
+function weighGap(gapEm: number, direction: Direction): number {
+  const minWeight = DISTANT_WEIGHTS[direction];
+  return minWeight + (1 - minWeight) / (1 + (gapEm / CLOSE_GAP_EM) ** 6);
 }

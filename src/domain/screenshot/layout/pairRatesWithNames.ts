@@ -2,9 +2,10 @@ import {getVerticalGap} from '../geometry/box';
 import {listNeighbors} from '../geometry/neighbors';
 import type {Label} from './buildLabels';
 import {listPairings, type Pairing} from './listPairings';
-import {getFontSizeRatio} from './textBlock';
+import {getFontSizeRatio, isAligned} from './textBlock';
 
 const MIN_FONT_SIZE_RATIO = 0.8;
+const MIN_UNSUPPORTED_WEIGHT = 0.75;
 const OFFSET_TOLERANCE_EM = 0.5;
 
 /**
@@ -29,7 +30,23 @@ export function pairRatesWithNames(labels: readonly Label[]): Pairing[] {
       pairings.push(pairing);
     }
   }
-  return pairings;
+  return listNeighbors(pairings)
+    .filter(([pairing, neighbors]) => !isOutlier(pairing, neighbors))
+    .map(([pairing]) => pairing);
+}
+
+/** A rate whose name was cut off or not read takes some other text, in a way that the rates in line with it do not. */
+function isOutlier(pairing: Pairing, neighbors: readonly Pairing[]): boolean {
+  const peers = neighbors.filter(
+    ({rate}) =>
+      isAligned(rate, pairing.rate) &&
+      getFontSizeRatio(rate, pairing.rate) >= MIN_FONT_SIZE_RATIO,
+  );
+  return (
+    peers.length > 1 &&
+    pairing.weight < MIN_UNSUPPORTED_WEIGHT &&
+    !neighbors.some(other => isSameArrangement(pairing, other))
+  );
 }
 
 function isSameArrangement(first: Pairing, second: Pairing): boolean {

@@ -6,7 +6,7 @@ import {isConnective} from '../text/wrapping';
 
 const MAX_ICON_CHARACTER_COUNT = 3;
 const MAX_FONT_SIZE_RATIO = 1.45;
-const SHORT_NAME = /^\p{Lu}(?:[\p{Lu}\d&/]+|\p{Ll}{2})[»,.]?$/u;
+const SHORT_NAME = /^\p{Lu}(?:[\p{Lu}\d&/]+|[\p{Ll}/]\p{Ll})[»,.]?$/u;
 const UP_TO_WORD = /^(?:до|up|to)$/i;
 
 /**
@@ -21,9 +21,10 @@ export function removeIcons(
   const candidates = words.filter(word =>
     isWordLike(word.text, isConfident(word)),
   );
-  const textWords = isTooLongForIcon(candidates.map(({text}) => text).join(''))
-    ? removeOversizedWords(candidates)
-    : candidates.filter(word => canStandAlone(word.text, isConfident(word)));
+  const textWords =
+    candidates.length > 1 || candidates.some(({text}) => isTooLongForIcon(text))
+      ? removeOversizedWords(candidates)
+      : candidates.filter(word => canStandAlone(word.text, isConfident(word)));
   const [first] = textWords;
   const last = textWords.at(-1);
   return first && last
@@ -42,7 +43,7 @@ function isWordLike(text: string, isConfident: boolean): boolean {
   return (
     isTooLongForIcon(text) ||
     isConnective(text) ||
-    (isConfident && countAlphanumerics(text) > 0) ||
+    (isConfident && /\d|\p{L}.*\p{L}/u.test(text)) ||
     (SHORT_NAME.test(text) && text.length > 2) ||
     (/^\p{Lu}./u.test(text) && isKnownWord(text))
   );
@@ -52,12 +53,12 @@ function removeOversizedWords(words: readonly Word[]): Word[] {
   const longestWord = words.reduce((longest, word) =>
     word.text.length > longest.text.length ? word : longest,
   );
-  const maxFontSize = MAX_FONT_SIZE_RATIO * estimateFontSize([longestWord]);
+  const maxFontSize = MAX_FONT_SIZE_RATIO * estimateFontSize(longestWord);
   return words.filter(
-    (word, index) =>
+    word =>
       isTooLongForIcon(word.text) ||
-      (index > 0 && isConnective(word.text)) ||
-      estimateFontSize([word]) <= maxFontSize,
+      isConnective(word.text) ||
+      estimateFontSize(word) <= maxFontSize,
   );
 }
 

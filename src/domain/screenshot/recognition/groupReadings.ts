@@ -1,5 +1,5 @@
-import {getCenterX, getRight, isSameRow} from '../geometry/box';
-import {listNeighbors} from '../geometry/neighbors';
+import {getCenterX, getRight} from '../geometry/box';
+import {listRowNeighbors} from '../geometry/neighbors';
 import {isKnownWord} from '../text/knownNames';
 import {isConnective} from '../text/wrapping';
 import type {Reading} from './createReadings';
@@ -35,7 +35,7 @@ export function groupReadings(readings: readonly Reading[]): ReadingGroup[] {
     (maximum, reading) => Math.max(maximum, reading.confidence),
     0,
   );
-  const groups = listNeighbors(readings).map(([best, neighbors]) => {
+  const groups = listRowNeighbors(readings).map(([best, neighbors]) => {
     const alternatives = neighbors.filter(other => isSameWord(best, other));
     const score =
       sumVotes(best, alternatives) + maxConfidence * getBonus(best, alphabet);
@@ -52,21 +52,30 @@ export function groupReadings(readings: readonly Reading[]): ReadingGroup[] {
   return groups.filter(group => selectedReadings.has(group.best));
 }
 
+/** Whether passes of both languages read the same rate, or the same letters. */
+export function isConfirmed({best, alternatives}: ReadingGroup): boolean {
+  return alternatives.some(
+    ({pass, rateDigits, text}) =>
+      pass.language !== best.pass.language &&
+      (rateDigits === null
+        ? text === best.text && /\p{L}.*\p{L}/u.test(text)
+        : rateDigits === best.rateDigits),
+  );
+}
+
 function isSameWord(first: Reading, second: Reading): boolean {
   return (
     first.pass !== second.pass &&
-    isSameRow(first, second) &&
     (isCoveredBy(first, second) || isCoveredBy(second, first))
   );
 }
 
+/** A word in the space after `other` is a stray one, unless it is the more confident. */
 function isCoveredBy(reading: Reading, other: Reading): boolean {
   const center = getCenterX(reading);
-  return (
-    center > other.left &&
-    (center < getRight(other) ||
-      getRight(reading) < getRight(other) + other.spaceWidth)
-  );
+  const spaceWidth =
+    reading.confidence < other.confidence ? other.spaceWidth : 0;
+  return center > other.left && center < getRight(other) + spaceWidth;
 }
 
 /** A model that reads the wrong alphabet is seldom very confident, so high confidences decide. */

@@ -1,17 +1,11 @@
-import {
-  type Box,
-  getBottom,
-  getHorizontalGap,
-  getRight,
-  isSameRow,
-} from '../geometry/box';
-import {listNeighbors} from '../geometry/neighbors';
+import {type Box, getBottom, getHorizontalGap, getRight} from '../geometry/box';
+import {listRowNeighbors} from '../geometry/neighbors';
 import {getConfidenceThreshold} from '../geometry/word';
 import {analyzeLayout} from '../layout/analyzeLayout';
 import type {TextBlock} from '../layout/textBlock';
 import {isKnownWord} from '../text/knownNames';
 import type {Reading} from './createReadings';
-import {groupReadings, type ReadingGroup} from './groupReadings';
+import {groupReadings, isConfirmed, type ReadingGroup} from './groupReadings';
 import {
   type ImageSize,
   PAGE_SEGMENTATION_MODES,
@@ -42,7 +36,7 @@ export function planRetryPasses(
     ...layout.pairings.flatMap(({rate, name}) => [rate, name]),
     ...layout.unpairedLabels.filter(label => /%|^\S?\d/.test(label.text)),
   ];
-  return filterOverlapping(
+  return listLinesWithWords(
     rows.flatMap(label => label.lines),
     doubtfulWords,
   )
@@ -50,39 +44,25 @@ export function planRetryPasses(
     .flatMap(phrase => planLinePasses(phrase, image));
 }
 
-function isDoubtful(
-  {best, alternatives}: ReadingGroup,
-  confidenceThreshold: number,
-): boolean {
-  if (best.rateDigits !== null) {
-    return !alternatives.some(
-      ({rateDigits, pass}) =>
-        rateDigits === best.rateDigits && pass.language !== best.pass.language,
-    );
-  }
-  return (
-    best.text.includes('%') ||
-    (best.confidence < confidenceThreshold &&
-      /[\p{L}\d]/u.test(best.text) &&
-      !isKnownWord(best.text))
-  );
+function isDoubtful(group: ReadingGroup, confidenceThreshold: number): boolean {
+  const {text, confidence} = group.best;
+  const isWeakWord =
+    confidence < confidenceThreshold &&
+    /[\p{L}\d]/u.test(text) &&
+    !isKnownWord(text);
+  return (text.includes('%') || isWeakWord) && !isConfirmed(group);
 }
 
-function filterOverlapping(
-  phrases: readonly TextBlock[],
-  boxes: readonly Box[],
+function listLinesWithWords(
+  lines: readonly TextBlock[],
+  words: readonly Box[],
 ): TextBlock[] {
-  const boxSet = new Set(boxes);
-  const neighborsByBox = new Map(listNeighbors([...phrases, ...boxes]));
-  return phrases.filter(phrase =>
+  const wordSet = new Set(words);
+  const neighborsByBox = new Map(listRowNeighbors([...lines, ...words]));
+  return lines.filter(line =>
     neighborsByBox
-      .get(phrase)
-      ?.some(
-        box =>
-          boxSet.has(box) &&
-          isSameRow(phrase, box) &&
-          getHorizontalGap(phrase, box) < 0,
-      ),
+      .get(line)
+      ?.some(box => wordSet.has(box) && getHorizontalGap(line, box) < 0),
   );
 }
 

@@ -30,7 +30,9 @@ function isLeadingIcon(token: string, nextToken: string): boolean {
   }
   const isWord =
     /^[«"“]?\p{Lu}[&/]?[\p{L}\d][»"”]?$/u.test(token) ||
-    (isConnective(token) && /^\p{Lu}/u.test(token));
+    (isConnective(token) &&
+      /^\p{Lu}/u.test(token) &&
+      !nextToken.startsWith(token));
   // A capital letter marks where the name starts.
   return !isWord && !/^[\p{Ll}\d$]/u.test(nextToken);
 }

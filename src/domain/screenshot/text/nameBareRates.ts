@@ -31,7 +31,7 @@ export function nameBareRates(lines: readonly ParsedLine[]): ParsedLine[] {
   return lines
     .map(({text, offers}, index) => {
       const title = titleByRateIndex.get(index) ?? '';
-      return {text, offers: offers.map(offer => applyTitle(offer, title))};
+      return {text, offers: offers.flatMap(offer => applyTitle(offer, title))};
     })
     .filter((_, index) => !titleIndices.has(index));
 }

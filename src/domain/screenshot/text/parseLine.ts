@@ -37,13 +37,16 @@ export function parseLine(line: string): Offer[] {
     .map(cell => cell.text);
   const isTitleFirst = cells[0]?.offers.length === 0;
   const title = captions.find(text => extractName(text) !== '') ?? '';
-  const offer =
-    isTitleFirst || first.name === '' ? applyTitle(first, title) : first;
+  const mainOffers =
+    isTitleFirst || first.name === '' ? applyTitle(first, title) : [first];
   const hasOtherCaption = captions.some(text =>
     OTHER_PERCENTAGE_CAPTION.test(text),
   );
   return [
-    {...offer, isCashback: offer.isCashback && !hasOtherCaption},
+    ...mainOffers.map(offer => ({
+      ...offer,
+      isCashback: offer.isCashback && !hasOtherCaption,
+    })),
     ...others.filter(({name}) => scoreName(name) >= NAME_SCORES.plausible),
   ];
 }
@@ -58,12 +61,14 @@ export function isBareRate(offers: readonly Offer[]): boolean {
 }
 
 /** Names `offer` after `title`, unless its own name is the better one. */
-export function applyTitle(offer: Offer, title: string): Offer {
-  return {
-    ...offer,
-    name: chooseName(extractName(title), offer.name),
-    isCashback: offer.isCashback && !OTHER_PERCENTAGE_WORD.test(title),
-  };
+export function applyTitle(offer: Offer, title: string): Offer[] {
+  const titleName = extractName(title);
+  const isCashback = offer.isCashback && !OTHER_PERCENTAGE_WORD.test(title);
+  const names =
+    chooseName(titleName, offer.name) === offer.name
+      ? [offer.name]
+      : splitNameList(titleName, title);
+  return names.map(name => ({...offer, name, isCashback}));
 }
 
 function parseCell(text: string): Offer[] {

@@ -46,7 +46,7 @@ export const SUBTITLE_START =
 
 /** Found in headings and banners, but not in the name of a category. */
 export const HEADING = [
-  'categories|category$|^your$|calendar|choose|offers?|deals|partners?|refer|invite|quarter|earned',
+  'categories|category$|^your$|calendar|choose|offers?|deals|partners?|refer|invite|quarter|earned|to$',
   'категори[ий]|категори(?:[яю]|ях)$|^ваши$|выбер…|выгод[аы]|предложени…|акции|партн[её]р…|пригла[сш]…',
   REWARD,
   `(?:^|\\d )(?:${MONTH})|(?:${MONTH}) \\d+`,

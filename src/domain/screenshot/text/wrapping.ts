@@ -1,7 +1,9 @@
 import {compileWords, CONNECTIVE} from './vocabulary';
 
 const CONNECTIVE_WORD = compileWords(`^(?:${CONNECTIVE}|&)$`);
-const TRAILING_CONNECTIVE = compileWords(`(?<!-)(?:${CONNECTIVE})$`);
+const TRAILING_CONNECTIVE = compileWords(
+  `(?<!-)(?:${CONNECTIVE}|(?<=% )cash)$`,
+);
 const OPEN_PUNCTUATION = /(?:\p{L}[,-]| &|«[^«»]*)$/u;
 
 export function isConnective(word: string): boolean {
@@ -16,6 +18,11 @@ export function isIncomplete(text: string): boolean {
 /** Whether the first word of `text` is in lower case, as "eBay" is not. */
 export function startsInLowerCase(text: string): boolean {
   return /^(?:\p{Ll}+(?!\p{L})|& )/u.test(text);
+}
+
+/** Whether `text` is capitalised as a sentence of its own: "Online and in store". */
+export function isSentenceCase(text: string): boolean {
+  return /^\p{Lu}.* \p{Ll}+$/u.test(text);
 }
 
 /** Joins two lines of one text. A line that ends in a hyphen was broken inside a word. */
