@@ -1,10 +1,7 @@
 import {findInflectedTerm} from '../category/findInflectedTerm';
 import type {Merchant} from '../merchant/merchant';
-import {
-  findMerchant,
-  type KnownMerchant,
-  searchMerchants,
-} from '../merchant/searchMerchants';
+import type {KnownMerchant} from '../merchant/merchantIndex';
+import {findMerchant, searchMerchants} from '../merchant/searchMerchants';
 import {splitIntoWords} from '../text/normalizeText';
 import type {MccEntry} from './mccEntries';
 import {parseMccCodes} from './parseMccCodes';

@@ -1,14 +1,13 @@
 import {memoizeByName} from '../category/memoizeByName';
 import {removeExclusions} from '../category/splitCategoryName';
-import type {Localized} from '../text/language';
 import {normalizeText, splitIntoWords} from '../text/normalizeText';
-import {
-  BUNDLED_MERCHANTS,
-  findBundledMerchant,
-  isBundledMerchantRun,
-  listSpellings,
-} from './bundledMerchants';
+import {isBundledMerchantRun} from './bundledMerchants';
 import type {Merchant} from './merchant';
+import {
+  type KnownMerchant,
+  listCandidateEntries,
+  type MerchantEntry,
+} from './merchantIndex';
 import {
   getMentionKeys,
   getSpellingKeys,
@@ -16,30 +15,9 @@ import {
   type WordRun,
 } from './merchantSpellings';
 
-/** A saved or bundled shop. */
-export interface KnownMerchant {
-  name: Localized;
-  /** Every way to write the shop, `name` included. */
-  spellings: readonly string[];
-  mccCode: string | null;
-  categoryKey: string;
-  /** Null for a bundled shop, whose category is only typical. */
-  savedMerchant: Merchant | null;
-}
-
-interface IndexEntry {
-  merchant: KnownMerchant;
-  keys: string[];
-  /** Each spelling from its second word on, from its third, and so on. */
-  suffixKeys: string[];
-}
-
-const indexCache = new WeakMap<readonly Merchant[], IndexEntry[]>();
-
-const getSuffixKeys = memoizeByName(spelling => {
-  const laterWords = splitIntoWords(spelling).slice(1);
-  return laterWords.map((_, index) => laterWords.slice(index).join(''));
-});
+const getSpellingMentionKeys = memoizeByName(spelling =>
+  getMentionKeys(splitIntoWords(spelling)),
+);
 
 /** A run inside a bundled shop's longer name is left out: "Uber Eats" is not Uber. */
 const getMentionedKeys = memoizeByName(categoryName => {
@@ -60,8 +38,9 @@ export function findMerchant(
   savedMerchants: readonly Merchant[],
 ): KnownMerchant | undefined {
   const queryKeys = getSpellingKeys(query);
-  const merchants = getIndex(savedMerchants)
+  const merchants = listCandidateEntries(queryKeys, savedMerchants)
     .filter(entry => isExactMatch(entry, queryKeys))
+    .sort((a, b) => a.sortIndex - b.sortIndex)
     .map(entry => entry.merchant);
   // Two saved shops can share a spelling: "Lenta" and "Лента".
   return (
@@ -83,7 +62,7 @@ export function searchMerchants(
   function hasQueryPrefix(key: string): boolean {
     return queryKeys.some(queryKey => key.startsWith(queryKey));
   }
-  return getIndex(savedMerchants)
+  return listCandidateEntries(queryKeys, savedMerchants)
     .filter(
       entry =>
         entry.keys.some(hasQueryPrefix) ||
@@ -91,6 +70,7 @@ export function searchMerchants(
     )
     .map(entry => ({
       merchant: entry.merchant,
+      sortIndex: entry.sortIndex,
       isExact: isExactMatch(entry, queryKeys),
       isSaved: entry.merchant.savedMerchant !== null,
       isFirstWord: entry.keys.some(hasQueryPrefix),
@@ -99,7 +79,8 @@ export function searchMerchants(
       (a, b) =>
         Number(b.isExact) - Number(a.isExact) ||
         Number(b.isSaved) - Number(a.isSaved) ||
-        Number(b.isFirstWord) - Number(a.isFirstWord),
+        Number(b.isFirstWord) - Number(a.isFirstWord) ||
+        a.sortIndex - b.sortIndex,
     )
     .map(match => match.merchant);
 }
@@ -111,14 +92,12 @@ export function isMerchantNamedBy(
 ): boolean {
   const mentionedKeys = getMentionedKeys(categoryName);
   return merchant.spellings.some(spelling =>
-    getMentionKeys(splitIntoWords(spelling)).some(key =>
-      mentionedKeys.has(key),
-    ),
+    getSpellingMentionKeys(spelling).some(key => mentionedKeys.has(key)),
   );
 }
 
 function isExactMatch(
-  entry: IndexEntry,
+  entry: MerchantEntry,
   queryKeys: readonly string[],
 ): boolean {
   return queryKeys.some(key => entry.keys.includes(key));
@@ -128,54 +107,4 @@ function isInsideRun(run: WordRun, outerRun: WordRun): boolean {
   return (
     run !== outerRun && run.start >= outerRun.start && run.end <= outerRun.end
   );
-}
-
-function getIndex(savedMerchants: readonly Merchant[]): IndexEntry[] {
-  let index = indexCache.get(savedMerchants);
-  if (!index) {
-    index = listKnownMerchants(savedMerchants).map(createIndexEntry);
-    indexCache.set(savedMerchants, index);
-  }
-  return index;
-}
-
-/** A saved shop replaces the bundled one that it spells, and takes its spellings. */
-function listKnownMerchants(
-  savedMerchants: readonly Merchant[],
-): KnownMerchant[] {
-  const bundledMerchants = new Set(BUNDLED_MERCHANTS);
-  const merchants: KnownMerchant[] = [];
-  for (const savedMerchant of savedMerchants) {
-    const {name, mccCode, categoryKey} = savedMerchant;
-    const spellings = [name];
-    const overriddenMerchant = findBundledMerchant(name);
-    if (overriddenMerchant) {
-      bundledMerchants.delete(overriddenMerchant);
-      spellings.push(...listSpellings(overriddenMerchant));
-    }
-    merchants.push({
-      name: {en: name, ru: name},
-      spellings,
-      mccCode,
-      categoryKey,
-      savedMerchant,
-    });
-  }
-  for (const merchant of bundledMerchants) {
-    merchants.push({
-      ...merchant,
-      spellings: listSpellings(merchant),
-      mccCode: null,
-      savedMerchant: null,
-    });
-  }
-  return merchants;
-}
-
-function createIndexEntry(merchant: KnownMerchant): IndexEntry {
-  return {
-    merchant,
-    keys: merchant.spellings.flatMap(getSpellingKeys),
-    suffixKeys: merchant.spellings.flatMap(getSuffixKeys),
-  };
 }

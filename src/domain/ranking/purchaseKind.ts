@@ -3,7 +3,7 @@ import {
   type StandardCategory,
 } from '../category/standardCategories';
 import {getMccEntry, type MccEntry} from '../mcc/mccEntries';
-import type {KnownMerchant} from '../merchant/searchMerchants';
+import type {KnownMerchant} from '../merchant/merchantIndex';
 import type {Localized} from '../text/language';
 
 interface BaseKind {

@@ -8,10 +8,10 @@ import {
 } from '../category/splitCategoryName';
 import {ALL_PURCHASES_KEY} from '../category/standardCategories';
 import type {Merchant} from '../merchant/merchant';
+import type {KnownMerchant} from '../merchant/merchantIndex';
 import {
   findMerchant,
   isMerchantNamedBy,
-  type KnownMerchant,
   searchMerchants,
 } from '../merchant/searchMerchants';
 import {normalizeText, splitIntoWords} from '../text/normalizeText';
@@ -109,7 +109,7 @@ function resolveCoverage(
   }
   const namedMerchants = listNamedMerchants(name, merchants);
   const merchantKinds = namedMerchants.map(createMerchantKind);
-  return isNarrowerThan(name, namedMerchants)
+  return namedMerchants.length > 0 && isNarrowerThan(name, namedMerchants)
     ? {kinds: categoryKinds, partlyCoveredIds: merchantKinds.map(({id}) => id)}
     : {kinds: [...categoryKinds, ...merchantKinds], partlyCoveredIds: []};
 }
