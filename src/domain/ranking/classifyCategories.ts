@@ -23,30 +23,36 @@ export interface Classification {
   hasNoCategory: boolean;
 }
 
+/** Returns the `bestMatch` of `classifyCategories` without building the lists. */
+export function findTargetBestMatch(
+  index: CategoryIndex,
+  target: Target,
+): Match | null {
+  return matchTarget(index, target).bestMatch;
+}
+
 /** Sorts the categories that match a target into the result lists. */
 export function classifyCategories(
   index: CategoryIndex,
-  {kinds, nameText, isTerm = false}: Target,
+  target: Target,
 ): Classification {
-  const matchesByKind = kinds.map(kind => matchKind(index, kind));
-  const kindMatches = matchesByKind.flat();
-  const nameMatches = nameText ? matchWholeWords(index, nameText, isTerm) : [];
-  const direct = [...kindMatches, ...subtractMatches(nameMatches, kindMatches)];
+  const {kinds} = target;
+  const {kindMatches, direct, listed, unlisted, allBase, ...answer} =
+    matchTarget(index, target);
   const related = subtractMatches(
     kinds.flatMap(kind => matchRelatedKeys(index, kind)),
     kindMatches,
   ).filter(match => !isInactive(match));
 
-  const {matches, unlisted} = splitActiveMatches(direct.filter(isActive));
-  const base = excludeOutpaid(matchBaseRates(index, kinds), matches);
+  const matches = listBestPerCard(listed);
+  const base = excludeOutpaid(allBase, matches);
   const activeBase = base.filter(isActive);
   const isBaseExcluded = kinds[0]?.mccEntry?.isExcludedFromBaseRate ?? false;
   const baseRates = isBaseExcluded ? [] : listBestPerCard(activeBase);
   const matchedCards = new Set(matches.map(({card}) => card));
-  const isAmbiguous = !isTerm && hasDifferentWinners(matchesByKind);
 
   return {
-    bestMatch: isAmbiguous ? null : findBestMatch(matches, baseRates, unlisted),
+    ...answer,
     matches,
     possibleMatches: listBestPerCard([
       ...unlisted.filter(({card}) => !matchedCards.has(card)),
@@ -56,22 +62,43 @@ export function classifyCategories(
     ]),
     baseRates,
     inactiveMatches: listBestPerCard([...direct, ...base].filter(isInactive)),
-    isAmbiguous,
     hasNoCategory:
       direct.length + related.length === 0 &&
       (base.length === 0 || kinds[0]?.id !== ALL_PURCHASES_KEY),
   };
 }
 
+function matchTarget(
+  index: CategoryIndex,
+  {kinds, nameText, isTerm = false}: Target,
+) {
+  const matchesByKind = kinds.map(kind => matchKind(index, kind));
+  const kindMatches = matchesByKind.flat();
+  const nameMatches = nameText ? matchWholeWords(index, nameText, isTerm) : [];
+  const direct = kindMatches.concat(subtractMatches(nameMatches, kindMatches));
+  const {listed, unlisted} = splitActiveMatches(direct.filter(isActive));
+  const allBase = matchBaseRates(index, kinds);
+  const isAmbiguous = !isTerm && hasDifferentWinners(matchesByKind);
+  return {
+    kindMatches,
+    direct,
+    listed,
+    unlisted,
+    allBase,
+    isAmbiguous,
+    bestMatch: isAmbiguous ? null : findBestMatch(listed, allBase, unlisted),
+  };
+}
+
 /** Once a category lists the code, those that list no codes leave the ranked list. */
 function splitActiveMatches(active: readonly Match[]) {
-  const unlisted = active.some(({matchReason}) => matchReason === 'listsCode')
-    ? active.filter(({matchReason}) => matchReason === 'typicalForCode')
-    : [];
-  return {
-    matches: listBestPerCard(subtractMatches(active, unlisted)),
-    unlisted,
-  };
+  if (!active.some(({matchReason}) => matchReason === 'listsCode')) {
+    return {listed: active, unlisted: []};
+  }
+  const unlisted = active.filter(
+    ({matchReason}) => matchReason === 'typicalForCode',
+  );
+  return {listed: subtractMatches(active, unlisted), unlisted};
 }
 
 /** Leaves out the base rates of cards with a match that pays as much. */
@@ -90,10 +117,10 @@ function excludeOutpaid(
 }
 
 function hasDifferentWinners(matchesByKind: readonly Match[][]): boolean {
-  const [firstMatches = [], ...otherMatches] = matchesByKind;
-  const winner = findBestMatch(firstMatches)?.category;
-  return otherMatches.some(
-    matches => findBestMatch(matches)?.category !== winner,
+  return (
+    matchesByKind.length > 1 &&
+    new Set(matchesByKind.map(matches => findBestMatch(matches)?.category))
+      .size > 1
   );
 }
 

@@ -6,7 +6,7 @@ import {
   type IndexEntry,
   type RankingData,
 } from './categoryIndex';
-import {classifyCategories} from './classifyCategories';
+import {findTargetBestMatch} from './classifyCategories';
 import {findBestMatch, type Match} from './match';
 import {matchBaseRates} from './matchCategories';
 import type {PurchaseKind} from './purchaseKind';
@@ -92,13 +92,13 @@ function createTile(
 ): BestRateTile {
   const [{id, name, standardCategory}] = kinds;
   const {category} = source;
-  const ownMatch =
-    kinds.length === source.name.kinds.length
-      ? findQueryBestMatch(index, category.name)
-      : null;
-  if (ownMatch?.category === bestMatch.category) {
+  if (kinds.length === source.name.kinds.length) {
     const {name: label, icon} = category;
-    return {id, label, icon, query: label, bestMatch: ownMatch};
+    const ownMatch =
+      label === name[language] ? bestMatch : findQueryBestMatch(index, label);
+    if (ownMatch?.category === bestMatch.category) {
+      return {id, label, icon, query: label, bestMatch: ownMatch};
+    }
   }
   // The category's own name would promise this card for a kind that another wins.
   return {
@@ -112,5 +112,5 @@ function createTile(
 
 function findQueryBestMatch(index: CategoryIndex, query: string): Match | null {
   const target = resolveQuery(index, query);
-  return target && classifyCategories(index, target).bestMatch;
+  return target && findTargetBestMatch(index, target);
 }

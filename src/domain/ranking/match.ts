@@ -55,10 +55,20 @@ export function compareMatches(first: Match, second: Match): number {
 export function findBestMatch(...groups: (readonly Match[])[]): Match | null {
   let bestMatch: Match | null = null;
   for (const group of groups) {
-    const [match] = group.filter(isEarning).sort(compareMatches);
+    const match = findHighestEarning(group);
     if (match && match.category.percent > (bestMatch?.category.percent ?? 0)) {
       bestMatch = match;
     }
   }
   return bestMatch;
+}
+
+function findHighestEarning(matches: readonly Match[]): Match | null {
+  return matches.reduce<Match | null>(
+    (best, match) =>
+      (!best || compareMatches(match, best) < 0) && isEarning(match)
+        ? match
+        : best,
+    null,
+  );
 }

@@ -58,7 +58,9 @@ export function matchBaseRates(
   const {mccCode, mccEntry} = kinds[0] ?? {};
   return createMatches(
     index.baseRateEntries.filter(
-      entry => !kinds.some(kind => isRuledOut(kind, entry)),
+      entry =>
+        entry.name.excludedIds.length === 0 ||
+        !kinds.some(kind => isRuledOut(kind, entry)),
     ),
     mccEntry?.isExcludedFromBaseRate ? 'excludedFromBaseRate' : 'baseRate',
     mccCode,
