@@ -14,7 +14,7 @@ it.each([
   [{cardId: 'other', percent: 7, month: '2027-02'}, {type: 'bestRate'}],
   [{percent: 5}, {type: 'unchanged'}],
   [{percent: 5, icon: 'star'}, {type: 'unchanged'}],
-  [{percent: 3}, {type: 'updated', previousPercent: 3}],
+  [{percent: 3}, {type: 'updated', category: {percent: 3}}],
 ])(
   'compares Groceries 5%% with the stored groceries %j',
   (fields, expected) => {
@@ -32,6 +32,14 @@ it('announces an update when only the icon was changed', () => {
   expect(
     listNotes(buildReviewRow('Groceries 5%', {icon: 'star'}), context),
   ).toMatchObject([{type: 'updated'}]);
+});
+
+it('announces no update for an unchecked row', () => {
+  const context = buildContext(buildCategory({name: 'Groceries', percent: 3}));
+
+  expect(
+    listNotes(buildReviewRow('Groceries 5%', {isChecked: false}), context),
+  ).toMatchObject([{type: 'existing'}]);
 });
 
 it('does not call a conditional rate the best', () => {

@@ -7,13 +7,15 @@ import type {ResolvedRow, ReviewContext} from './resolveRow';
 
 export type RowNote =
   | OfferReason
-  | {type: 'bestRate' | 'rounded' | 'unchanged'}
-  | {type: 'betterCard'; category: CashbackCategory}
-  | {type: 'updated'; previousPercent: number};
+  | {type: 'bestRate' | 'rounded'}
+  | {
+      type: 'betterCard' | 'existing' | 'unchanged' | 'updated';
+      category: CashbackCategory;
+    };
 
 /** Returns what matters about a valid row. `explanation` comes from "Help me choose". */
 export function listRowNotes(
-  {importedRow, existingCategory, isRounded}: ResolvedRow,
+  {importedRow, existingCategory, isChecked, isRounded}: ResolvedRow,
   context: ReviewContext,
   explanation?: ExplainedOffer<Offer>,
 ): RowNote[] {
@@ -27,14 +29,12 @@ export function listRowNotes(
     notes.push(compareWithOtherCards(importedRow, context));
   }
   if (existingCategory) {
-    const isUnchanged =
-      hasSameRate(existingCategory, importedRow) &&
-      existingCategory.icon === importedRow.icon;
-    notes.push(
-      isUnchanged
-        ? {type: 'unchanged'}
-        : {type: 'updated', previousPercent: existingCategory.percent},
-    );
+    notes.push({
+      type: isChecked
+        ? getSaveEffect(existingCategory, importedRow)
+        : 'existing',
+      category: existingCategory,
+    });
   }
   if (isRounded) {
     notes.push({type: 'rounded'});
@@ -51,6 +51,12 @@ function compareWithOtherCards(
     return {type: 'betterCard', category: comparison.category};
   }
   return comparison.type === 'sameRate' ? comparison : {type: 'bestRate'};
+}
+
+function getSaveEffect(category: CashbackCategory, row: ImportedRow) {
+  return hasSameRate(category, row) && category.icon === row.icon
+    ? 'unchanged'
+    : 'updated';
 }
 
 function isSameOffer(first: Offer, second: Offer): boolean {

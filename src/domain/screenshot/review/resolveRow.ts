@@ -1,7 +1,7 @@
 import type {CashbackCategory, CategoryStatus} from '../../category/category';
 import {suggestCategoryIcon} from '../../category/categoryIcons';
-import {indexLatestCategoriesByName} from '../../category/indexLatestCategoriesByName';
 import type {ImportedRow} from '../../category/importCategories';
+import {indexLatestCategoriesByName} from '../../category/indexLatestCategoriesByName';
 import {isPortalLimitedName} from '../../category/isPortalLimitedName';
 import {normalizeText} from '../../text/normalizeText';
 import {MAX_NAME_LENGTH} from '../../userData/limits';
@@ -9,6 +9,7 @@ import type {ImportCandidate} from '../importCandidate';
 import type {ImportTarget} from './review';
 import {
   getRowName,
+  isRowChecked,
   parseRow,
   type ReviewRow,
   type RowErrors,
@@ -27,6 +28,7 @@ export interface ResolvedRow {
   icon: string;
   status: CategoryStatus;
   condition: ImportCandidate['condition'];
+  isChecked: boolean;
   isRounded: boolean;
   /** The category of this name that the target card has in the target month. */
   existingCategory: CashbackCategory | undefined;
@@ -69,6 +71,7 @@ export function resolveRow(
     icon,
     status,
     condition,
+    isChecked: isRowChecked(row),
     isRounded: candidate.isRounded && edits.percentText === undefined,
     existingCategory,
     importedRow: draft && {...draft, icon, status},

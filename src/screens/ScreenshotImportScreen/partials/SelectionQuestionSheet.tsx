@@ -6,7 +6,7 @@ import {PercentText} from '@components/atoms/PercentText';
 import {TextButton} from '@components/atoms/TextButton';
 import {ListRow} from '@components/molecules/ListRow';
 import {RowList} from '@components/molecules/RowList';
-import {BottomSheet} from '@components/organisms/BottomSheet/BottomSheet';
+import {BottomSheet} from '@components/organisms/BottomSheet';
 import {confirmSelection} from '@domain/screenshot/review/review';
 import {listRowsToSave, parseRow} from '@domain/screenshot/review/reviewRow';
 import {spacing} from '@theme/metrics';

@@ -15,7 +15,6 @@ import {
 } from '@domain/screenshot/review/resolveRow';
 import {
   getRowName,
-  isRowChecked,
   isRowEdited,
   type ReviewRow,
   type RowEdits,
@@ -60,8 +59,7 @@ export const ReviewRowItem = memo(function ReviewRowItem({
   const {overlay, openOverlay, closeOverlay} = useOverlay<RowSheet>();
   const {candidate} = row;
   const resolvedRow = resolveRow(row, context);
-  const {icon, status, condition} = resolvedRow;
-  const isChecked = isRowChecked(row);
+  const {icon, status, condition, isChecked} = resolvedRow;
   const name = getRowName(row).trim() || t('screenshot.row.unnamed');
   const percentText =
     row.edits.percentText ??

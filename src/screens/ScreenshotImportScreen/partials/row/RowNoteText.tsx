@@ -15,6 +15,7 @@ const NOTE_COLORS: Record<RowNote['type'], ColorName> = {
   betterCard: 'textSecondary',
   rarelyBought: 'textSecondary',
   coveredByOffer: 'textSecondary',
+  existing: 'textSecondary',
   unchanged: 'textSecondary',
   updated: 'warning',
   rounded: 'warning',
@@ -37,16 +38,10 @@ function getNoteValues(note: RowNote): {percent?: number; name?: string} {
   switch (note.type) {
     case 'higherRate':
       return {percent: note.percentGain};
-    case 'sameRate':
-    case 'lowerRate':
-    case 'betterCard':
-      return {percent: note.category.percent};
-    case 'updated':
-      return {percent: note.previousPercent};
     case 'coveredByOffer':
       return {name: note.offer.name};
     default:
-      return {};
+      return 'category' in note ? {percent: note.category.percent} : {};
   }
 }
 
