@@ -3,7 +3,7 @@ import type {Browser, Page} from '@playwright/test';
 const ICON_COLORS = ['#b9c4f2', '#b3dcc0', '#f2c7ae', '#eeb8d0', '#ead98f'];
 
 const BANK_STYLE = `
-  body {margin: 0; padding: 56px 20px; font: 17px sans-serif; color: #16161d}
+  body {margin: 0; padding: 56px 20px; font: 17px sans-serif; color: #16161d; background: white}
   h1 {margin: 0 0 20px; font-size: 24px}
   p {display: flex; align-items: center; gap: 14px; margin: 0; padding: 12px 0}
   i {flex: none; width: 36px; height: 36px; border-radius: 50%}

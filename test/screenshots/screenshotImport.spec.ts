@@ -39,7 +39,7 @@ async function startImport(page, t) {
 }
 
 function waitForText(page, text) {
-  return page.getByText(text).first().waitFor({timeout: 90_000});
+  return page.getByText(text).first().waitFor();
 }
 
 for (const [scenario, name] of [
@@ -86,11 +86,10 @@ test('review', async ({page, t, importScreens, captureScreen}) => {
   await captureScreen('import-review');
   await pressRow(page, t('screenshot.row.menu', {name: ''}));
   await captureScreen('import-row-menu');
-  await page.keyboard.press('Escape');
+  await pressButton(page, t('common.close'));
   await page.getByRole('dialog').waitFor({state: 'detached'});
   await page
-    .getByRole('checkbox')
-    .first()
+    .getByText(t('screenshot.clearAll'))
     .evaluate(element => element.scrollIntoView());
   await captureScreen('import-rows');
   await scrollToEnd(page);
