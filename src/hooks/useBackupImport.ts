@@ -29,7 +29,6 @@ export function useBackupImport() {
   const {overlay, openOverlay, closeOverlay} = useOverlay<PickResult>();
 
   function startImport() {
-    closeOverlay();
     return runSave(async () => {
       const result = await pickBackup(backupFileService);
       if (result) {
@@ -39,7 +38,6 @@ export function useBackupImport() {
   }
 
   function confirmImport(backup: UserData) {
-    closeOverlay();
     return runSave(async () => {
       await waitForNextFrame();
       await replaceUserData(backup);

@@ -1,5 +1,5 @@
-import {type ReactNode, useMemo} from 'react';
-import {StatusBar, useColorScheme} from 'react-native';
+import {type ReactNode, useEffect, useMemo} from 'react';
+import {Appearance, StatusBar, useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 
@@ -21,6 +21,13 @@ export function ThemeProvider({appearance, children}: ThemeProviderProps) {
     () => createPaperTheme(theme, isMotionReduced),
     [theme, isMotionReduced],
   );
+
+  // Pickers, edit menus and the window's background follow this.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    );
+  }, [appearance]);
 
   return (
     <ThemeContext value={theme}>

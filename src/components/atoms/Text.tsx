@@ -1,4 +1,5 @@
 import {
+  PixelRatio,
   StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -23,18 +24,24 @@ export function Text({
   variant = 'body',
   color = 'text',
   isCentered,
+  maxFontSizeMultiplier = getMaxFontScale(typography[variant].fontSize),
   style,
   ...props
 }: TextProps) {
   const {colors} = useTheme();
+  // A fixed line height follows neither iOS's fitting nor Android's cap on the font size.
+  const hasNaturalLineHeight =
+    props.adjustsFontSizeToFit ||
+    PixelRatio.getFontScale() > (maxFontSizeMultiplier ?? Infinity);
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         styles.text,
         typography[variant],
         {color: colors[color]},
         isCentered && styles.centered,
+        hasNaturalLineHeight && styles.naturalLineHeight,
         style,
       ]}
       {...props}
@@ -45,4 +52,5 @@ export function Text({
 const styles = StyleSheet.create({
   text: {fontFamily: FONT_FAMILY, flexShrink: 1},
   centered: {textAlign: 'center'},
+  naturalLineHeight: {lineHeight: undefined},
 });

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {CashbackCategory} from '@domain/category/category';
 import {describeCategory, joinDetails} from '@i18n/descriptions';
+import {useWindowClass} from '@theme/useWindowClass';
 import {getCategoryIconName} from '../atoms/Icon';
 import {IconBadge} from '../atoms/IconBadge';
 import {PercentText} from '../atoms/PercentText';
@@ -16,6 +17,7 @@ interface CategoryRowProps {
 
 export function CategoryRow({category, detail, onPress}: CategoryRowProps) {
   const {t} = useTranslation();
+  const {isVeryNarrow} = useWindowClass();
   const {name, percent} = category;
   const isActive = category.status === 'active';
   const description = joinDetails(detail, describeCategory(category, t));
@@ -29,10 +31,12 @@ export function CategoryRow({category, detail, onPress}: CategoryRowProps) {
         joinDetails(t('common.categoryRate', {name, percent}), description)
       }
       leading={
-        <IconBadge
-          icon={getCategoryIconName(category.icon)}
-          tone={isActive ? 'neutral' : 'warning'}
-        />
+        !isVeryNarrow && (
+          <IconBadge
+            icon={getCategoryIconName(category.icon)}
+            tone={isActive ? 'neutral' : 'warning'}
+          />
+        )
       }
       trailing={
         <PercentText

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {ColorName} from '@theme/colors';
 import {sizes, spacing} from '@theme/metrics';
+import {useWindowClass} from '@theme/useWindowClass';
 import {Icon} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
 import {Touchable, type TouchableProps} from '../atoms/Touchable';
@@ -37,12 +38,15 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps) {
+  const {isVeryNarrow} = useWindowClass();
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <Text variant="rowTitle" color={titleColor}>
+          <Text
+            variant={isVeryNarrow ? 'label' : 'rowTitle'}
+            color={titleColor}>
             {title}
           </Text>
           {subtitle ? (

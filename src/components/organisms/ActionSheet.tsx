@@ -3,7 +3,7 @@ import type {IconName} from '../atoms/Icon';
 import {IconBadge} from '../atoms/IconBadge';
 import {ListRow} from '../molecules/ListRow';
 import {RowList} from '../molecules/RowList';
-import {BottomSheet} from './BottomSheet/BottomSheet';
+import {BottomSheet} from './BottomSheet';
 
 export interface SheetAction {
   title: string;

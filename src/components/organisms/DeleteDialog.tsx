@@ -5,7 +5,7 @@ import {Dialog} from './Dialog';
 interface DeleteDialogProps {
   title: string;
   message: string;
-  /** Runs after `onClose`, so that an error toast is not covered by the dialog. */
+  /** Runs after the dialog has closed. */
   onConfirm: () => void;
   onClose: () => void;
 }
@@ -18,11 +18,6 @@ export function DeleteDialog({
 }: DeleteDialogProps) {
   const {t} = useTranslation();
 
-  function confirmDeletion() {
-    onClose();
-    onConfirm();
-  }
-
   return (
     <Dialog
       title={title}
@@ -30,11 +25,11 @@ export function DeleteDialog({
       icon="trash-can-outline"
       tone="error"
       buttons={[
-        {label: t('common.cancel'), variant: 'secondary', onPress: onClose},
+        {label: t('common.cancel'), variant: 'secondary'},
         {
           label: t('common.delete'),
           variant: 'destructive',
-          onPress: confirmDeletion,
+          onPress: onConfirm,
         },
       ]}
       onClose={onClose}

@@ -1,12 +1,13 @@
-import {type ReactNode, useEffect} from 'react';
+import type {ReactNode} from 'react';
 import {
-  AccessibilityInfo,
-  Keyboard,
+  Modal,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
-import {Dialog as PaperDialog, Portal} from 'react-native-paper';
+import {Dialog as PaperDialog} from 'react-native-paper';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import type {Tone} from '@theme/colors';
 import {radii, spacing} from '@theme/metrics';
@@ -16,14 +17,19 @@ import type {IconName} from '../atoms/Icon';
 import {IconBadge} from '../atoms/IconBadge';
 import {Text} from '../atoms/Text';
 
+import {useModalTransition} from './useModalTransition';
+
+/** Applied in points: on iOS, Paper resolves a percentage against the dialog's own height. */
+const MAX_HEIGHT_RATIO = 0.8;
+
 interface DialogProps {
   title: string;
   message?: string;
   icon: IconName;
   tone?: Tone;
-  /** Side by side, or stacked when their labels do not fit. */
-  buttons: ButtonProps[];
-  /** Called on a backdrop press and on Android's back button. */
+  /** Each closes the dialog, and then runs its `onPress`. */
+  buttons: (Omit<ButtonProps, 'onPress'> & {onPress?: () => void})[];
+  /** Called once the dialog is gone. The parent then unmounts it. */
   onClose: () => void;
   children?: ReactNode;
 }
@@ -40,46 +46,53 @@ export function Dialog({
 }: DialogProps) {
   const {colors} = useTheme();
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const {modalProps, openProgress, closeModal} = useModalTransition(onClose);
+  const fadeStyle = useAnimatedStyle(() => ({opacity: openProgress.get()}));
 
+  // Unlike Paper's Portal, a Modal takes and confines a screen reader's focus.
   return (
-    <Portal>
-      <PaperDialog
-        visible
-        onDismiss={onClose}
-        style={[styles.dialog, {backgroundColor: colors.surface}]}>
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          alwaysBounceVertical={false}
-          style={styles.scrollView}
-          contentContainerStyle={styles.content}>
-          <View style={styles.header}>
-            <IconBadge icon={icon} tone={tone} />
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-          </View>
-          {message !== undefined && (
-            <Text color="textSecondary">{message}</Text>
-          )}
-          {children}
-          <View style={styles.buttons}>
-            {buttons.map(button => (
-              <Button key={button.label} {...button} style={styles.button} />
-            ))}
-          </View>
-        </ScrollView>
-      </PaperDialog>
-    </Portal>
+    <Modal aria-label={title} {...modalProps}>
+      <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+        <PaperDialog
+          visible
+          onDismiss={() => closeModal()}
+          style={[styles.dialog, {maxHeight, backgroundColor: colors.surface}]}>
+          <ScrollView
+            role="alertdialog"
+            aria-label={title}
+            alwaysBounceVertical={false}
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}>
+            <View style={styles.header}>
+              <IconBadge icon={icon} tone={tone} />
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            </View>
+            {message !== undefined && (
+              <Text color="textSecondary">{message}</Text>
+            )}
+            {children}
+            <View style={styles.buttons}>
+              {buttons.map(button => (
+                <Button
+                  key={button.label}
+                  {...button}
+                  onPress={() => closeModal(button.onPress)}
+                  style={styles.button}
+                />
+              ))}
+            </View>
+          </ScrollView>
+        </PaperDialog>
+      </Animated.View>
+    </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {maxHeight: '88%', marginHorizontal: 20, borderRadius: radii.sheet},
+  dialog: {marginHorizontal: 20, borderRadius: radii.sheet},
   // Overrides the margin that Paper adds to a dialog's first child.
   scrollView: {marginTop: 0},
   content: {gap: spacing.gap, padding: 24},

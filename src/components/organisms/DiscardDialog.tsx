@@ -19,7 +19,6 @@ export function DiscardDialog({onDiscard, onClose}: DiscardDialogProps) {
         {
           label: t('common.discard.keepEditing'),
           variant: 'secondary',
-          onPress: onClose,
         },
         {
           label: t('common.discard.confirm'),

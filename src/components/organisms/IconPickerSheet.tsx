@@ -5,7 +5,7 @@ import {STANDARD_CATEGORIES} from '@domain/category/standardCategories';
 import {useLanguage} from '@i18n/useLanguage';
 import {getCategoryIconName, Icon} from '../atoms/Icon';
 import {OptionGrid} from '../molecules/OptionGrid';
-import {BottomSheet} from './BottomSheet/BottomSheet';
+import {BottomSheet} from './BottomSheet';
 
 interface IconPickerSheetProps {
   selectedIcon: string;

@@ -11,7 +11,7 @@ import {Button} from '../atoms/Button';
 import {IconButton} from '../atoms/IconButton';
 import {Text} from '../atoms/Text';
 import {OptionGrid} from '../molecules/OptionGrid';
-import {BottomSheet} from './BottomSheet/BottomSheet';
+import {BottomSheet} from './BottomSheet';
 
 interface MonthPickerSheetProps {
   title: string;
@@ -66,7 +66,8 @@ export function MonthPickerSheet({
                 variant="label"
                 color={color}
                 numberOfLines={1}
-                adjustsFontSizeToFit>
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}>
                 {formatMonthTitle(month, language)}
               </Text>
             )}

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {Icon} from '../atoms/Icon';
 import {ListRow} from '../molecules/ListRow';
 import {RowList} from '../molecules/RowList';
-import {BottomSheet} from './BottomSheet/BottomSheet';
+import {BottomSheet} from './BottomSheet';
 
 interface Option<Value> {
   value: Value;

@@ -8,10 +8,13 @@ import {
 import {AccessibilityInfo, Keyboard, Platform, StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 
-import {radii, spacing} from '@theme/metrics';
+import {radii, sizes, spacing} from '@theme/metrics';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 10_000;
+
+/** Larger text beside an action would make the toast cover the screen. */
+const MAX_FONT_SCALE = 1.3;
 
 interface ToastAction {
   label: string;
@@ -64,7 +67,14 @@ export function ToastProvider({children}: {children: ReactNode}) {
         <Snackbar
           key={toast.id}
           visible
-          action={toast.action}
+          action={
+            toast.action && {
+              ...toast.action,
+              maxFontSizeMultiplier: MAX_FONT_SCALE,
+              contentStyle: styles.action,
+            }
+          }
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           duration={toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS}
           onDismiss={() =>
             setToasts(previous => previous.filter(other => other !== toast))
@@ -81,5 +91,6 @@ export function ToastProvider({children}: {children: ReactNode}) {
 const styles = StyleSheet.create({
   // Clears the tab bar's "+" button and a form's Save button.
   wrapper: {bottom: 80},
+  action: {minHeight: sizes.touchTarget},
   toast: {marginHorizontal: spacing.page, borderRadius: radii.control},
 });

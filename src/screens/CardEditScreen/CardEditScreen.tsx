@@ -64,6 +64,7 @@ export function CardEditScreen({
         label={t('cards.edit.last4')}
         autoComplete="off"
         inputMode="numeric"
+        inputAccessoryViewButtonLabel={t('common.done')}
         enterKeyHint="done"
       />
       <ColorField control={control} />

@@ -52,6 +52,7 @@ export function MerchantEditScreen({
         label={t('mcc.shopEdit.code')}
         autoComplete="off"
         inputMode="numeric"
+        inputAccessoryViewButtonLabel={t('common.done')}
         enterKeyHint="done"
       />
       <CodeHint control={control} />

@@ -21,7 +21,8 @@ export function StartupScreen() {
         <View style={styles.loading}>
           <AppIcon size={96} />
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessible
+            accessibilityLabel={t('common.loading')}
             color={colors.primary}
           />
         </View>

@@ -26,7 +26,7 @@ export function ImportConfirmationDialog({
       icon="tray-arrow-down"
       tone={current ? 'warning' : 'neutral'}
       buttons={[
-        {label: t('common.cancel'), variant: 'secondary', onPress: onClose},
+        {label: t('common.cancel'), variant: 'secondary'},
         {
           label: t(`backup.import.${action}`),
           variant: current ? 'destructive' : 'primary',

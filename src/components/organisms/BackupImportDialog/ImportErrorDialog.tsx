@@ -27,7 +27,7 @@ export function ImportErrorDialog({
       icon="file-alert-outline"
       tone="error"
       buttons={[
-        {label: t('common.close'), variant: 'secondary', onPress: onClose},
+        {label: t('common.close'), variant: 'secondary'},
         {label: t('backup.import.chooseFile'), onPress: onPickFile},
       ]}
       onClose={onClose}>

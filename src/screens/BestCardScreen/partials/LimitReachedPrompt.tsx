@@ -19,11 +19,6 @@ export function LimitReachedPrompt({match, onClose}: LimitReachedPromptProps) {
   const seriesEndMonth = useSeriesEndMonth(match.category);
   const {name, month} = match.category;
 
-  async function confirmLimit() {
-    onClose();
-    await markLimitReached(match, 'month');
-  }
-
   return seriesEndMonth ? (
     <SeriesScopeSheet
       title={t('bestCard.limit.seriesTitle', {name})}
@@ -44,8 +39,11 @@ export function LimitReachedPrompt({match, onClose}: LimitReachedPromptProps) {
       icon={STATUS_ICONS.capReached}
       tone="warning"
       buttons={[
-        {label: t('common.cancel'), variant: 'secondary', onPress: onClose},
-        {label: t('common.status.capReached'), onPress: confirmLimit},
+        {label: t('common.cancel'), variant: 'secondary'},
+        {
+          label: t('common.status.capReached'),
+          onPress: () => markLimitReached(match, 'month'),
+        },
       ]}
       onClose={onClose}
     />

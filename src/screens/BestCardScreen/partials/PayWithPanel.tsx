@@ -1,5 +1,6 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 
 import {CardSwatch} from '@components/atoms/CardSwatch';
 import {Chip} from '@components/atoms/Chip';
@@ -30,17 +31,16 @@ export function PayWithPanel({
   const {isNarrow} = useWindowClass();
   const {card, category, matchReason} = match;
   const cardDetails = describeCard(card);
+  const answer = joinDetails(
+    `${t('bestCard.payWith')} ${describeCardRate(match, t)}`,
+    cardDetails,
+  );
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(answer), [answer]);
+
   return (
     <HeroPanel overline={t('bestCard.payWith')}>
-      <View
-        accessible
-        role="status"
-        aria-live="polite"
-        aria-label={joinDetails(
-          `${t('bestCard.payWith')} ${describeCardRate(match, t)}`,
-          cardDetails,
-        )}
-        style={styles.answer}>
+      <View accessible role="status" aria-label={answer} style={styles.answer}>
         <View style={isNarrow ? styles.narrowCard : styles.card}>
           <Text variant="headline" color="onBrand">
             {card.name}

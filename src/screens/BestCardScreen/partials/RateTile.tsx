@@ -44,7 +44,10 @@ export function RateTile({
         </Text>
         <View style={styles.card}>
           <CardSwatch color={card.color} width={20} />
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant={isNarrow ? 'small' : 'caption'}
+            color="textSecondary"
+            numberOfLines={2}>
             {card.name}
           </Text>
         </View>

@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import DraggableFlatList, {
   type RenderItem,
@@ -20,11 +20,19 @@ interface CardListProps {
 }
 
 export function CardList({cards, onMoveCard}: CardListProps) {
-  const renderCard = useCallback<RenderItem<Card>>(
+  // On a phone the list keeps a cell's drag offset until the keys change, so
+  // every drop changes them, including one that keeps the order.
+  const [dropCount, setDropCount] = useState(0);
+  const items = useMemo(
+    () => cards.map(card => ({card, key: `${card.id}:${dropCount}`})),
+    [cards, dropCount],
+  );
+
+  const renderCard = useCallback<RenderItem<{card: Card; key: string}>>(
     ({item, drag, isActive, getIndex}) => (
       <ScaleDecorator activeScale={1.03}>
         <CardListItem
-          card={item}
+          card={item.card}
           isLifted={isActive}
           onLongPress={drag}
           onMove={offset => {
@@ -40,13 +48,16 @@ export function CardList({cards, onMoveCard}: CardListProps) {
   return (
     <DraggableFlatList
       {...TAB_SCROLL_PROPS}
-      data={cards}
-      keyExtractor={card => card.id}
+      data={items}
+      keyExtractor={item => item.key}
       renderItem={renderCard}
       initialNumToRender={5}
       windowSize={5}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
-      onDragEnd={({from, to}) => onMoveCard(from, to)}
+      onDragEnd={({from, to}) => {
+        setDropCount(dropCount + 1);
+        onMoveCard(from, to);
+      }}
       ListHeaderComponent={CardListHeader}
       ListFooterComponent={CardListFooter}
       containerStyle={styles.list}

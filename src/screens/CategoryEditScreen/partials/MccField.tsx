@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 
 import {FieldError} from '@components/atoms/FieldError';
 import {InlineInput} from '@components/atoms/InlineInput';
@@ -54,7 +54,9 @@ export function MccField() {
           value={textField.value}
           autoCapitalize="none"
           autoCorrect={false}
-          keyboardType="numbers-and-punctuation"
+          keyboardType={
+            Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation'
+          }
           enterKeyHint="done"
           onChangeText={changeText}
           onSubmitEditing={submitText}

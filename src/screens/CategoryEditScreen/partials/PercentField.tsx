@@ -50,6 +50,7 @@ export function PercentField({cardId}: {cardId: string}) {
           selectionColor={colors.onBrandSecondary}
           inputMode="decimal"
           enterKeyHint="next"
+          inputAccessoryViewButtonLabel={t('common.next')}
           submitBehavior="submit"
           selectTextOnFocus
           onChangeText={field.onChange}

@@ -4,7 +4,7 @@ import {Button} from '@components/atoms/Button';
 import {CategoryRow} from '@components/molecules/CategoryRow';
 import {RowList} from '@components/molecules/RowList';
 import {ActionSheet} from '@components/organisms/ActionSheet';
-import {BottomSheet} from '@components/organisms/BottomSheet/BottomSheet';
+import {BottomSheet} from '@components/organisms/BottomSheet';
 import {CardPickerSheet} from '@components/organisms/CardPickerSheet';
 import {SeriesScopeSheet} from '@components/organisms/SeriesScopeSheet';
 import type {CashbackCategory} from '@domain/category/category';

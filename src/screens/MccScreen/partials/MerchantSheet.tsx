@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button} from '@components/atoms/Button';
 import {RankingRows} from '@components/molecules/RankingRows';
-import {BottomSheet} from '@components/organisms/BottomSheet/BottomSheet';
+import {BottomSheet} from '@components/organisms/BottomSheet';
 import {isSavedMerchant, type PurchaseKind} from '@domain/ranking/purchaseKind';
 import {useKindRanking} from '@hooks/useKindRanking';
 import {useResultNavigation} from '@hooks/useResultNavigation';

@@ -31,7 +31,7 @@ export function ReminderSwitch({
           </Text>
         </View>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           hitSlop={spacing.gap}
           value={isEnabled}
           onValueChange={onChange}

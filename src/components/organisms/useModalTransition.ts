@@ -5,8 +5,8 @@ import {scheduleOnRN} from 'react-native-worklets';
 
 import {ANIMATION_DURATION_MS} from '@theme/metrics';
 
-/** Slides the sheet out, then runs `onClosed` once its modal is gone. */
-export type CloseSheet = (onClosed?: () => void) => void;
+/** Animates the modal out, then runs `onClosed` once it is gone. */
+export type CloseModal = (onClosed?: () => void) => void;
 
 const TIMING = {
   duration: ANIMATION_DURATION_MS,
@@ -14,11 +14,11 @@ const TIMING = {
 };
 
 /**
- * Opens a sheet on mount and sequences its closing. iOS cannot present a modal
+ * Opens a modal on mount and sequences its closing. iOS cannot present a modal
  * or a system picker while another modal is shown, so callbacks wait for the
  * native dismissal.
  */
-export function useSheetTransition(onClose: () => void) {
+export function useModalTransition(onClose: () => void) {
   const [isModalVisible, setIsModalVisible] = useState(true);
   const closeRequest = useRef<{onClosed?: () => void}>(null);
   const openProgress = useSharedValue(0);
@@ -41,7 +41,7 @@ export function useSheetTransition(onClose: () => void) {
     }
   }
 
-  function closeSheet(onClosed?: () => void) {
+  function closeModal(onClosed?: () => void) {
     if (closeRequest.current) {
       return;
     }
@@ -49,5 +49,14 @@ export function useSheetTransition(onClose: () => void) {
     openProgress.set(withTiming(0, TIMING, () => scheduleOnRN(hideModal)));
   }
 
-  return {isModalVisible, openProgress, closeSheet, handleDismiss};
+  const modalProps = {
+    transparent: true,
+    statusBarTranslucent: true,
+    navigationBarTranslucent: true,
+    visible: isModalVisible,
+    onRequestClose: () => closeModal(),
+    onDismiss: handleDismiss,
+  };
+
+  return {modalProps, openProgress, closeModal};
 }

@@ -16,8 +16,8 @@ import {scheduleOnRN} from 'react-native-worklets';
 
 import {radii, spacing} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import {Text} from '../../atoms/Text';
-import {type CloseSheet, useSheetTransition} from './useSheetTransition';
+import {Text} from '../atoms/Text';
+import {type CloseModal, useModalTransition} from './useModalTransition';
 
 const DISMISS_DRAG_DISTANCE = 64;
 
@@ -25,10 +25,10 @@ interface BottomSheetProps {
   title: string;
   subtitle?: string;
   /** Stays in view below the scrolling content. */
-  renderFooter?: (closeSheet: CloseSheet) => ReactNode;
+  renderFooter?: (closeSheet: CloseModal) => ReactNode;
   /** Called once the sheet is gone. The parent then unmounts it. */
   onClose: () => void;
-  children: (closeSheet: CloseSheet) => ReactNode;
+  children: (closeSheet: CloseModal) => ReactNode;
 }
 
 /** A scrolling sheet that is open while it is mounted. */
@@ -42,8 +42,11 @@ export function BottomSheet({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const {isModalVisible, openProgress, closeSheet, handleDismiss} =
-    useSheetTransition(onClose);
+  const {
+    modalProps,
+    openProgress,
+    closeModal: closeSheet,
+  } = useModalTransition(onClose);
   const dragOffset = useSharedValue(0);
 
   const dragGesture = Gesture.Pan()
@@ -64,14 +67,7 @@ export function BottomSheet({
   }));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      visible={isModalVisible}
-      onRequestClose={() => closeSheet()}
-      onDismiss={handleDismiss}>
+    <Modal aria-label={title} {...modalProps}>
       <GestureHandlerRootView
         style={styles.container}
         onAccessibilityEscape={() => closeSheet()}>
@@ -95,12 +91,12 @@ export function BottomSheet({
               <View
                 style={[styles.handle, {backgroundColor: colors.outline}]}
               />
-              <Text role="heading" variant="heading">
+              <Text
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={1.5}>
                 {title}
               </Text>
-              {subtitle !== undefined && (
-                <Text color="textSecondary">{subtitle}</Text>
-              )}
             </View>
           </GestureDetector>
           <ScrollView
@@ -108,6 +104,11 @@ export function BottomSheet({
             contentContainerStyle={{
               paddingBottom: renderFooter ? 0 : insets.bottom + spacing.page,
             }}>
+            {subtitle !== undefined && (
+              <Text color="textSecondary" style={styles.subtitle}>
+                {subtitle}
+              </Text>
+            )}
             {children(closeSheet)}
           </ScrollView>
           {renderFooter && (
@@ -130,6 +131,7 @@ const styles = StyleSheet.create({
   },
   header: {gap: 4, paddingHorizontal: spacing.page, paddingVertical: 8},
   footer: {paddingHorizontal: spacing.page, paddingVertical: 8},
+  subtitle: {paddingHorizontal: spacing.page, paddingBottom: 8},
   handle: {
     width: 40,
     height: 4,
