@@ -31,6 +31,8 @@ export function createStorageActions({
       hasCorruptData: loaded.hasCorruptData,
       loadStatus: 'ready',
     }));
+    // The first snapshot builds the name indexes, so the first screen renders before it.
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
     await Promise.all([publishWidgets(), publishReminders()]);
   }
 
