@@ -1,16 +1,11 @@
-import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {FormTextField} from '@components/molecules/FormTextField';
 import {DeleteCategoryPrompt} from '@components/organisms/DeleteCategoryPrompt';
 import {SeriesScopeSheet} from '@components/organisms/SeriesScopeSheet';
 import {FormScreenLayout} from '@components/templates/FormScreenLayout';
 import {useOverlay} from '@hooks/useOverlay';
 import type {StackScreenProps} from '@navigation/routes';
-import {MccField} from './partials/MccField';
-import {NameSuggestions} from './partials/NameSuggestions';
-import {PercentField} from './partials/PercentField';
-import {PickerFields} from './partials/PickerFields';
+import {CategoryForm} from './partials/CategoryForm';
 import {useCategoryEditScreen} from './useCategoryEditScreen';
 
 export function CategoryEditScreen({
@@ -47,27 +42,7 @@ export function CategoryEditScreen({
       isSaving={isSaving}
       onSave={submitForm}
       onBack={() => navigation.goBack()}>
-      <FormProvider {...form}>
-        <PercentField cardId={params.cardId} />
-        <FormTextField
-          control={form.control}
-          name="name"
-          label={t('common.name')}
-          enterKeyHint="done"
-        />
-        <NameSuggestions />
-        <PickerFields />
-        <MccField />
-        <FormTextField
-          control={form.control}
-          name="note"
-          label={t('common.note')}
-          placeholder={t('categoryEdit.notePlaceholder')}
-          multiline
-          submitBehavior="blurAndSubmit"
-          enterKeyHint="done"
-        />
-      </FormProvider>
+      <CategoryForm form={form} cardId={params.cardId} />
       {draftAwaitingScope && seriesEndMonth && (
         <SeriesScopeSheet
           title={t('categoryEdit.scopeTitle')}

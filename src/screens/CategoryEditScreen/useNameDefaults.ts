@@ -14,6 +14,9 @@ import {
 
 const NAME_DEPENDENT_FIELDS = ['icon', 'mccList', 'status'] as const;
 
+/** Has no meaning, so resolving it builds every name index. */
+const WARM_UP_NAME = 'zzz';
+
 type NameDefaults = Pick<
   CategoryFields,
   (typeof NAME_DEPENDENT_FIELDS)[number]
@@ -33,6 +36,12 @@ export function useNameDefaults(
     [categories, cardId],
   );
   const appliedDefaults = useRef<NameDefaults>(EMPTY_CATEGORY_FIELDS);
+
+  // Spares the first keystroke the indexing, without delaying the form's first frame.
+  useEffect(() => {
+    const timeout = setTimeout(() => suggestCategoryIcon(WARM_UP_NAME), 0);
+    return () => clearTimeout(timeout);
+  }, []);
 
   useEffect(() => {
     function applyDefaults({values}: {values: CategoryFields}) {

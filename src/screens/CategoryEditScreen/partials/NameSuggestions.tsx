@@ -1,3 +1,4 @@
+import {memo, useDeferredValue} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 
 import {Chip} from '@components/atoms/Chip';
@@ -7,9 +8,20 @@ import {suggestCategoryNames} from '@domain/category/suggestCategoryNames';
 import {useLanguage} from '@i18n/useLanguage';
 import type {CategoryFields} from '../categoryFields';
 
+/** The chips render after the keystroke. */
 export function NameSuggestions() {
-  const {control, setValue} = useFormContext<CategoryFields>();
-  const typedName = useWatch({control, name: 'name'});
+  const {control} = useFormContext<CategoryFields>();
+  const typedName = useDeferredValue(useWatch({control, name: 'name'}));
+  return <SuggestionChips typedName={typedName} />;
+}
+
+// Index keys let a keystroke reuse the chips, which are slow to mount.
+const SuggestionChips = memo(function SuggestionChips({
+  typedName,
+}: {
+  typedName: string;
+}) {
+  const {setValue} = useFormContext<CategoryFields>();
   const suggestions = suggestCategoryNames(typedName, useLanguage());
 
   if (suggestions.length === 0) {
@@ -17,9 +29,9 @@ export function NameSuggestions() {
   }
   return (
     <ChipScroller>
-      {suggestions.map(({name, icon}) => (
+      {suggestions.map(({name, icon}, index) => (
         <Chip
-          key={name}
+          key={index}
           label={name}
           icon={getCategoryIconName(icon)}
           isSelected={name === typedName}
@@ -30,4 +42,4 @@ export function NameSuggestions() {
       ))}
     </ChipScroller>
   );
-}
+});
