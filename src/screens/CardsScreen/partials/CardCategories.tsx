@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -16,8 +16,15 @@ interface CardCategoriesProps {
   displayMode: DisplayMode;
 }
 
+/** Renders after the month switcher and the display mode control have answered the tap. */
+export function CardCategories(props: CardCategoriesProps) {
+  const categories = useDeferredValue(props.categories);
+  const displayMode = useDeferredValue(props.displayMode);
+  return <CategoryItems categories={categories} displayMode={displayMode} />;
+}
+
 // The items hold no state, and index keys let a month change reuse their views.
-export const CardCategories = memo(function CardCategories({
+const CategoryItems = memo(function CategoryItems({
   categories,
   displayMode,
 }: CardCategoriesProps) {
