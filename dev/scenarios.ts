@@ -3,6 +3,7 @@ import type {Services} from '@services/Services';
 import {STORAGE_KEYS} from '@store/storageKeys';
 import {buildStoredValues} from '@test/fakes/buildStoredValues';
 import {createFixedLinesRecognizer} from './recognition/createFixedLinesRecognizer';
+import {buildHeavyData, HEAVY_SIZE} from './samples/buildHeavyData';
 import {buildSampleData} from './samples/buildSampleData';
 import {ENGLISH_SAMPLE} from './samples/englishSample';
 import {RUSSIAN_SAMPLE} from './samples/russianSample';
@@ -36,6 +37,10 @@ function suspendCall(): Promise<never> {
 export const SCENARIOS: Record<string, Scenario> = {
   sample: createSampleScenario(),
   empty: {buildStoredValues: () => ({})},
+  heavy: {
+    buildStoredValues: month =>
+      buildStoredValues(buildHeavyData(HEAVY_SIZE, month)),
+  },
   'new-month': {
     buildStoredValues: month => buildSampleValues(addMonths(month, -1)),
   },
