@@ -50,12 +50,21 @@ export function listPairings(labels: readonly Label[]): Pairing[] {
 }
 
 function listRatePairings(rate: Label, neighbors: readonly Label[]): Pairing[] {
-  const directions = neighbors.map(label => getDirection(rate, label));
-  return DIRECTIONS.flatMap(direction =>
-    findNearestLabels(
-      rate,
-      neighbors.filter((_, index) => directions[index] === direction),
-    )
+  const nearestFirst = neighbors
+    .map(label => ({label, direction: getDirection(rate, label)}))
+    .filter(({direction}) => direction !== null)
+    .sort(
+      (first, second) =>
+        getDistance(rate, first.label) - getDistance(rate, second.label),
+    );
+  return DIRECTIONS.flatMap(direction => {
+    const labels = nearestFirst
+      .filter(neighbor => neighbor.direction === direction)
+      .map(neighbor => neighbor.label);
+    const nearestLabels = isHorizontal(direction)
+      ? selectLabelsInRow(labels)
+      : selectLabelsInColumn(rate, labels);
+    return nearestLabels
       .filter(label => label.kind === 'text')
       .map(name => ({
         ...uniteBoxes([rate, name]),
@@ -63,24 +72,39 @@ function listRatePairings(rate: Label, neighbors: readonly Label[]): Pairing[] {
         name,
         direction,
         weight: name.nameScore * weighPosition(rate, name, direction),
-      })),
-  );
+      }));
+  });
+}
+
+/** Returns the nearest label or, when that is a subtitle, the one over it. */
+function selectLabelsInRow(nearestFirst: readonly Label[]): Label[] {
+  const [nearest] = nearestFirst;
+  return nearestFirst
+    .filter(label => nearest && getHorizontalGap(nearest, label) < 0)
+    .sort((first, second) => first.top - second.top)
+    .slice(0, 1);
 }
 
 /**
- * Returns the nearest of `labels`, and also a diagonal one, as a name is to the
- * badge in its tile's corner, unless that is beside the label in line with `rate`.
+ * Returns the nearest label in line with `rate`, and the nearest diagonal one,
+ * since a name is diagonal to a badge in the corner of its tile.
  */
-function findNearestLabels(rate: Label, labels: readonly Label[]): Label[] {
-  const nearestFirst = [...labels].sort(
-    (first, second) => getDistance(rate, first) - getDistance(rate, second),
-  );
+function selectLabelsInColumn(
+  rate: Label,
+  nearestFirst: readonly Label[],
+): Label[] {
   const inLine = nearestFirst.find(label => getHorizontalGap(rate, label) <= 0);
-  const toSide = nearestFirst.find(label => getHorizontalGap(rate, label) > 0);
-  const isNextTile = inLine && toSide && isSameRow(inLine, toSide);
-  return (isNextTile ? [inLine] : [inLine, toSide]).filter(
+  const diagonal = nearestFirst.find(
+    label => getHorizontalGap(rate, label) > 0,
+  );
+  const isNextTile = inLine && diagonal && isSameRow(inLine, diagonal);
+  return (isNextTile ? [inLine] : [inLine, diagonal]).filter(
     label => label !== undefined,
   );
+}
+
+export function isHorizontal(direction: Direction): boolean {
+  return direction === 'left' || direction === 'right';
 }
 
 /** Returns null when `label` cannot be in the row or tile of `rate`. */
@@ -100,7 +124,7 @@ function weighPosition(rate: Label, name: Label, direction: Direction): number {
   const horizontalGapEm =
     Math.max(0, getHorizontalGap(rate, name)) / name.fontSize;
   const verticalGapEm = Math.max(0, getVerticalGap(rate, name)) / name.fontSize;
-  if (direction === 'left' || direction === 'right') {
+  if (isHorizontal(direction)) {
     return weighGap(horizontalGapEm, direction);
   }
   const alignmentWeight = isAligned(name, rate)

@@ -1,7 +1,7 @@
 import {getVerticalGap} from '../geometry/box';
 import {listNeighbors} from '../geometry/neighbors';
 import type {Label} from './buildLabels';
-import {listPairings, type Pairing} from './listPairings';
+import {isHorizontal, listPairings, type Pairing} from './listPairings';
 import {getFontSizeRatio, isAligned} from './textBlock';
 
 const MIN_FONT_SIZE_RATIO = 0.8;
@@ -54,9 +54,7 @@ function isSameArrangement(first: Pairing, second: Pairing): boolean {
     first.direction === second.direction &&
     first.name !== second.name &&
     getFontSizeRatio(first.name, second.name) >= MIN_FONT_SIZE_RATIO &&
-    (first.direction === 'left' ||
-      first.direction === 'right' ||
-      hasSameVerticalOffset(first, second))
+    (isHorizontal(first.direction) || hasSameVerticalOffset(first, second))
   );
 }
 

@@ -5,12 +5,15 @@ import {
   CONNECTIVE,
   CONTROL,
   HEADING,
+  SUBTITLE_KEYWORD,
   SUBTITLE_START,
 } from './vocabulary';
 
 export const NAME_SCORES = {none: 0, doubtful: 0.4, plausible: 1, known: 1.3};
 
-const NOT_A_NAME = compileWords(`${HEADING}|^(?:${CONTROL}|${CONNECTIVE})$`);
+const NOT_A_NAME = compileWords(
+  `${HEADING}|^(?:${SUBTITLE_KEYWORD})|^(?:${CONTROL}|${CONNECTIVE})$`,
+);
 const SUBTITLE = compileWords(`^(?:${SUBTITLE_START})|(?:only|left)$`);
 const ICON_LIKE = /^\p{Ll}?..?$/u;
 const AMOUNT_OR_DATE = /[$€£] ?\d|\d ?(?:₽|руб)|\d[ ,]000|\d[:/]\d\d/;

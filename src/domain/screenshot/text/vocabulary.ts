@@ -40,9 +40,12 @@ export const TERMS = [
   '(?:до|от|с|по|through|thru) \\d+|при|кроме|если|в (?:этом )?месяце?',
 ].join('|');
 
-/** The first word of a subtitle. */
-export const SUBTITLE_START =
-  'ends?|expires?|valid|limit|max…|min|spend|[ei][nx]clud…|only|then|with|для|с|со|от|по|не|без|только|максимум|лимит…|действ…|остал…|обычно|вместо|[mм][cс]{2}';
+/** Starts a subtitle, and never a name. */
+export const SUBTITLE_KEYWORD =
+  'ends|expires?|valid|limit|[ei][nx]clud…|только|максимум|лимит|действ…|остал(?:ось|ся|ись)|обычно|вместо|[mм][cс]{2}';
+
+/** Starts a subtitle, but may also start a name: "Для дома", "Max Mara". */
+export const SUBTITLE_START = `${SUBTITLE_KEYWORD}|max|min|only|then|with|для|со?|от|по|не|без`;
 
 /** Found in headings and banners, but not in the name of a category. */
 export const HEADING = [
