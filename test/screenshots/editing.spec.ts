@@ -92,4 +92,9 @@ test('series', async ({page, t, captureScreen}) => {
   await pressButton(page, '3%');
   await pressButton(page, t('common.save'));
   await captureScreen('category-series-scope');
+  await page.keyboard.press('Escape');
+  await pressRow(page, t('categoryEdit.repeatThrough'));
+  await pressButton(page, t('categoryEdit.stopRepeating'));
+  await pressButton(page, t('common.save'));
+  await captureScreen('category-series-shortened');
 });

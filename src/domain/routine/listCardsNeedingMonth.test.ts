@@ -34,6 +34,11 @@ it.each([
     'a series has just ended',
     {'2027-03': [WINTER, STANDING], '2027-04': [STANDING]},
   ],
+  ['a series ended three months ago', {'2027-01': [WINTER]}],
+  [
+    'it only gained a standing rate',
+    {'2027-03': [MONTHLY], '2027-04': [STANDING]},
+  ],
 ])('lists a card when %s', (_, rowsByMonth) => {
   expect(listNamesNeedingApril(rowsByMonth)).toEqual(['A']);
 });
@@ -51,7 +56,15 @@ it.each([
     'a category follows the ended series',
     {'2027-03': [WINTER], '2027-04': [MONTHLY]},
   ],
-  ['its series ended earlier', {'2027-02': [WINTER]}],
+  ['its series ended four months ago', {'2026-12': [WINTER]}],
+  [
+    'a series replaces its monthly categories',
+    {'2027-03': [MONTHLY], '2027-04': [SPRING]},
+  ],
+  [
+    'such a series continues',
+    {'2027-02': [MONTHLY], '2027-03': [SPRING], '2027-04': [SPRING]},
+  ],
 ])('leaves out a card when %s', (_, rowsByMonth) => {
   expect(listNamesNeedingApril(rowsByMonth)).toEqual([]);
 });
@@ -59,4 +72,9 @@ it.each([
 it('leaves out a card that skips the month', () => {
   const cards = [buildCard({id: 'A', skippedMonths: ['2027-04']})];
   expect(listNamesNeedingApril({'2027-03': [MONTHLY]}, cards)).toEqual([]);
+});
+
+it('leaves out a card that skipped a month after its series ended', () => {
+  const cards = [buildCard({id: 'A', skippedMonths: ['2027-03']})];
+  expect(listNamesNeedingApril({'2027-02': [WINTER]}, cards)).toEqual([]);
 });

@@ -1,8 +1,9 @@
 import type {Card} from '../card/card';
 import type {CashbackCategory} from '../category/category';
 import {addMonths, type MonthKey} from '../month/month';
+import {type MonthSummary, summarizeMonth} from './summarizeMonth';
 
-/** A card with monthly categories this many months back is expected to get new ones. */
+/** A card with offers this many months back is expected to get new ones. */
 const RECENT_MONTH_COUNT = 3;
 
 export interface RoutineData {
@@ -16,56 +17,40 @@ export function listCardsNeedingMonth({
   categoriesByMonth,
   month,
 }: RoutineData & {month: MonthKey}): Card[] {
-  const [categories = [], ...recentCategories] = Array.from(
+  const history = Array.from(
     {length: RECENT_MONTH_COUNT + 1},
     (_, monthCount) =>
-      categoriesByMonth.get(addMonths(month, -monthCount)) ?? [],
+      summarizeMonth(categoriesByMonth, addMonths(month, -monthCount)),
   );
-  const [previousCategories = []] = recentCategories;
-  const rotatingCardIds = collectCardIds(
-    recentCategories.flat().filter(isOutsideSeries),
-  );
-  const enteredCardIds = collectCardIds(categories.filter(isOutsideSeries));
-  const endedCardIds = collectCardIds(
-    excludeSharedSeries(previousCategories, categories),
-  );
-  const updatedCardIds = collectUpdatedCardIds(categoriesByMonth, month);
-
   return cards.filter(
-    ({id, skippedMonths}) =>
-      !skippedMonths.includes(month) &&
-      ((rotatingCardIds.has(id) && !enteredCardIds.has(id)) ||
-        (endedCardIds.has(id) && !updatedCardIds.has(id))),
+    card =>
+      !card.skippedMonths.includes(month) &&
+      (isAwaitingMonthlyOffers(card, history) ||
+        hasUnreplacedSeries(card, history)),
   );
 }
 
-/** Returns the ids of cards with a category in `month` that does not continue an earlier series. */
-export function collectUpdatedCardIds(
-  categoriesByMonth: RoutineData['categoriesByMonth'],
-  month: MonthKey,
-): Set<string> {
-  return collectCardIds(
-    excludeSharedSeries(
-      categoriesByMonth.get(month) ?? [],
-      categoriesByMonth.get(addMonths(month, -1)) ?? [],
-    ),
-  );
+/** Whether the card's latest offers were for one earlier month. `history` is newest first. */
+function isAwaitingMonthlyOffers({id}: Card, history: MonthSummary[]): boolean {
+  const latest = history.find(({newOfferCardIds}) => newOfferCardIds.has(id));
+  return latest !== history[0] && latest?.monthlyCardIds.has(id) === true;
 }
 
-function excludeSharedSeries(
-  categories: readonly CashbackCategory[],
-  otherCategories: readonly CashbackCategory[],
-): CashbackCategory[] {
-  const seriesIds = new Set(otherCategories.map(({seriesId}) => seriesId));
-  return categories.filter(
-    category => isOutsideSeries(category) || !seriesIds.has(category.seriesId),
-  );
-}
-
-function isOutsideSeries(category: CashbackCategory): boolean {
-  return category.seriesId === null;
-}
-
-function collectCardIds(categories: readonly CashbackCategory[]): Set<string> {
-  return new Set(categories.map(({cardId}) => cardId));
+/** Whether a series ended recently, with nothing added or skipped since. */
+function hasUnreplacedSeries(
+  {id, skippedMonths}: Card,
+  history: MonthSummary[],
+): boolean {
+  for (const {month, updatedCardIds, expiredCardIds} of history.slice(
+    0,
+    RECENT_MONTH_COUNT,
+  )) {
+    if (updatedCardIds.has(id) || skippedMonths.includes(month)) {
+      return false;
+    }
+    if (expiredCardIds.has(id)) {
+      return true;
+    }
+  }
+  return false;
 }

@@ -7,11 +7,8 @@ import {
   listMonths,
   type MonthKey,
 } from '../month/month';
-import {
-  collectUpdatedCardIds,
-  listCardsNeedingMonth,
-  type RoutineData,
-} from './listCardsNeedingMonth';
+import {listCardsNeedingMonth, type RoutineData} from './listCardsNeedingMonth';
+import {summarizeMonth} from './summarizeMonth';
 
 const PLANNED_MONTH_COUNT = 12;
 const REMINDER_HOUR = 10;
@@ -68,7 +65,7 @@ function collectIncompleteMonths(
   const incompleteMonths = new Set<MonthKey>();
   let pendingCards: Card[] = [];
   for (const month of months) {
-    const updatedCardIds = collectUpdatedCardIds(data.categoriesByMonth, month);
+    const {updatedCardIds} = summarizeMonth(data.categoriesByMonth, month);
     pendingCards = [
       ...pendingCards.filter(({id}) => !updatedCardIds.has(id)),
       ...listCardsNeedingMonth({...data, month}),

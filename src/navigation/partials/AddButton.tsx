@@ -17,12 +17,15 @@ export const ADD_BUTTON_SIZE = 56;
 type CardScreen = 'ScreenshotImport' | 'CategoryEdit';
 
 /** The tab bar's "+" and its sheets. */
-export function AddButton() {
+export function AddButton({isCardsTab}: {isCardsTab: boolean}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const navigation = useAppNavigation();
   const cards = useAppStore(state => state.cards);
-  const month = useAppStore(state => state.selectedMonth);
+  // The other tabs show the current month, whichever one Cards was left on.
+  const month = useAppStore(state =>
+    isCardsTab ? state.selectedMonth : state.currentMonth,
+  );
   const {overlay, openOverlay, closeOverlay} = useOverlay<
     'actions' | CardScreen
   >();

@@ -20,6 +20,7 @@ const TABS: {name: keyof TabParamList; icon: IconName}[] = [
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const selectedTab = state.routeNames[state.index];
   return (
     <View
       style={[
@@ -29,7 +30,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({name, icon}, index) => {
           const label = t(`common.tabs.${name}`);
-          const isSelected = state.routeNames[state.index] === name;
+          const isSelected = selectedTab === name;
           const color = isSelected ? 'accent' : 'onBrandSecondary';
           return (
             <Touchable
@@ -61,7 +62,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
           );
         })}
       </View>
-      <AddButton />
+      <AddButton isCardsTab={selectedTab === 'Cards'} />
     </View>
   );
 }

@@ -70,3 +70,24 @@ it.each([
     );
   },
 );
+
+it('activates the rest of a series from the row menu', async () => {
+  const {readStoredValue} = await openCard(
+    ['2027-03', '2027-04'].map(month =>
+      buildCategory({
+        name: 'Taxi',
+        month,
+        seriesId: 'series',
+        status: 'notActivated',
+      }),
+    ),
+  );
+  await pressButton('More actions: Taxi');
+
+  await pressButton('Mark as active');
+
+  expect(readStoredValue('categories')).toMatchObject([
+    {status: 'active'},
+    {status: 'active'},
+  ]);
+});

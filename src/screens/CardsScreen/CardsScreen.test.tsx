@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildCard, buildCards, buildCategory} from '@test/factories';
 import {renderApp, settleApp} from '@test/renderApp';
-import {fillField, pressButton, selectOption} from '@test/userActions';
+import {fillField, openTab, pressButton, selectOption} from '@test/userActions';
 import * as cardListItemModule from './partials/CardListItem';
 
 const data = {
@@ -97,6 +97,16 @@ it('adds a category to the card chosen in the "+" sheet', async () => {
   expect(
     screen.getByRole('button', {name: 'Travel · Taxi 5% · Fuel 3%'}),
   ).toBeOnTheScreen();
+});
+
+it('adds to the current month from another tab', async () => {
+  await renderApp(data);
+  await pressButton('Next month');
+  await openTab('Best card');
+
+  await pressButton('Add');
+
+  expect(screen.getByText('Add to March')).toBeOnTheScreen();
 });
 
 it('re-renders only the card whose category was edited', async () => {

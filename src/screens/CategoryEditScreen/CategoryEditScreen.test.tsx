@@ -134,6 +134,23 @@ describe('MCC codes', () => {
 });
 
 describe('a series', () => {
+  it('asks before an earlier end removes months', async () => {
+    const readCategories = await openCard(
+      ['2027-03', '2027-04', '2027-05'].map(month =>
+        buildCategory({name: 'Fuel', month, seriesId: 'series'}),
+      ),
+    );
+    await pressButton(/^Fuel 5%/);
+    await pressButton(/^Repeat through/);
+    await pressButton("Don't repeat");
+
+    await pressButton('Save');
+    expect(screen.getByText('Remove it from 2 months?')).toBeOnTheScreen();
+
+    await pressButton('Remove');
+    expect(readCategories()).toMatchObject([{month: '2027-03'}]);
+  });
+
   it('reports the months that it filled and skipped', async () => {
     await startNewCategory('Fuel', [
       buildCategory({name: 'Fuel', month: '2027-04'}),

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
 import {DeleteCategoryPrompt} from '@components/organisms/DeleteCategoryPrompt';
-import {SeriesScopeSheet} from '@components/organisms/SeriesScopeSheet';
 import {FormScreenLayout} from '@components/templates/FormScreenLayout';
 import {useOverlay} from '@hooks/useOverlay';
 import type {StackScreenProps} from '@navigation/routes';
 import {CategoryForm} from './partials/CategoryForm';
+import {SeriesEditPrompt} from './partials/SeriesEditPrompt';
 import {useCategoryEditScreen} from './useCategoryEditScreen';
 
 export function CategoryEditScreen({
@@ -19,8 +19,8 @@ export function CategoryEditScreen({
     form,
     discardDialog,
     isSaving,
-    draftAwaitingScope,
-    closeScopeSheet,
+    seriesEdit,
+    closeSeriesPrompt,
     submitForm,
     saveDraft,
     deleteCategory,
@@ -43,13 +43,11 @@ export function CategoryEditScreen({
       onSave={submitForm}
       onBack={() => navigation.goBack()}>
       <CategoryForm form={form} cardId={params.cardId} />
-      {draftAwaitingScope && seriesEndMonth && (
-        <SeriesScopeSheet
-          title={t('categoryEdit.scopeTitle')}
-          month={draftAwaitingScope.month}
-          lastMonth={form.getValues('repeatThroughMonth') ?? seriesEndMonth}
-          onSelect={scope => saveDraft(draftAwaitingScope, scope)}
-          onClose={closeScopeSheet}
+      {seriesEdit && (
+        <SeriesEditPrompt
+          edit={seriesEdit}
+          onConfirm={saveDraft}
+          onClose={closeSeriesPrompt}
         />
       )}
       {category && overlay === 'delete' && (

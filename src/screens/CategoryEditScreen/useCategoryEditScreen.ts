@@ -3,12 +3,14 @@ import {useTranslation} from 'react-i18next';
 
 import {useShowToast} from '@components/organisms/ToastProvider';
 import type {CategoryDraft, SeriesScope} from '@domain/category/category';
+import {listLaterSeriesRows} from '@domain/category/series';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useActions, useAppStore} from '@hooks/useAppStore';
 import {useSave} from '@hooks/useSave';
 import {useSeriesEndMonth} from '@hooks/useSeriesEndMonth';
 import type {StackParamList} from '@navigation/routes';
 import type {CategoryFields} from './categoryFields';
+import type {SeriesEdit} from './partials/SeriesEditPrompt';
 import {useCategoryForm} from './useCategoryForm';
 
 export function useCategoryEditScreen({
@@ -23,14 +25,14 @@ export function useCategoryEditScreen({
   const category = useAppStore(state =>
     state.categoriesByMonth.get(month)?.find(({id}) => id === categoryId),
   );
+  const categories = useAppStore(state => state.categories);
   const seriesEndMonth = useSeriesEndMonth(category);
   const {form, parseFields, showErrors, discardDialog, disableGuard} =
     useCategoryForm({cardId, month, category, seriesEndMonth});
   const {isSaving, runSave} = useSave({
     onDuplicateName: message => showErrors([['name', message]]),
   });
-  const [draftAwaitingScope, setDraftAwaitingScope] =
-    useState<CategoryDraft | null>(null);
+  const [seriesEdit, setSeriesEdit] = useState<SeriesEdit | null>(null);
   const {dirtyFields} = form.formState;
 
   function closeScreen() {
@@ -64,12 +66,20 @@ export function useCategoryEditScreen({
 
   async function submitFields(fields: CategoryFields) {
     const draft = parseFields(fields);
+    if (!draft) {
+      return;
+    }
+    const laterRows = category ? listLaterSeriesRows(categories, category) : [];
+    const lastMonth = fields.repeatThroughMonth ?? draft.month;
+    const removedCount = laterRows.filter(
+      row => row.month < draft.month || row.month > lastMonth,
+    ).length;
     const hasEditedTerms = Object.keys(dirtyFields).some(
       field => field !== 'repeatThroughMonth',
     );
-    if (seriesEndMonth && hasEditedTerms) {
-      setDraftAwaitingScope(draft);
-    } else if (draft) {
+    if (removedCount > 0 || (laterRows.length > 0 && hasEditedTerms)) {
+      setSeriesEdit({draft, lastMonth, removedCount});
+    } else {
       await saveDraft(draft, 'series');
     }
   }
@@ -87,8 +97,8 @@ export function useCategoryEditScreen({
     form,
     discardDialog,
     isSaving,
-    draftAwaitingScope,
-    closeScopeSheet: () => setDraftAwaitingScope(null),
+    seriesEdit,
+    closeSeriesPrompt: () => setSeriesEdit(null),
     submitForm: form.handleSubmit(submitFields),
     saveDraft,
     deleteCategory,

@@ -1,9 +1,10 @@
+import dayjs from 'dayjs';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from '@components/atoms/IconButton';
 import {CategoryRow} from '@components/molecules/CategoryRow';
-import {ActionSheet} from '@components/organisms/ActionSheet';
+import {ActionSheet, type SheetAction} from '@components/organisms/ActionSheet';
 import {DeleteCategoryPrompt} from '@components/organisms/DeleteCategoryPrompt';
 import type {CashbackCategory} from '@domain/category/category';
 import {useAppNavigation} from '@hooks/useAppNavigation';
@@ -15,7 +16,7 @@ import {useSeriesEndMonth} from '@hooks/useSeriesEndMonth';
 export function EditableCategoryRow({category}: {category: CashbackCategory}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {deleteCategory} = useActions();
+  const {deleteCategory, setCategoryStatus} = useActions();
   const {runSave} = useSave();
   const {overlay, openOverlay, closeOverlay} = useOverlay<
     'actions' | 'delete'
@@ -27,6 +28,30 @@ export function EditableCategoryRow({category}: {category: CashbackCategory}) {
     navigation.navigate('CategoryEdit', {cardId, month, categoryId: id});
   }
 
+  const actions: SheetAction[] = [
+    {
+      title: t('categoryEdit.editTitle'),
+      icon: 'pencil',
+      onPress: editCategory,
+    },
+    {
+      title: t('categoryEdit.delete'),
+      icon: 'trash-can-outline',
+      tone: 'error',
+      onPress: () => openOverlay('delete'),
+    },
+  ];
+  if (category.status === 'notActivated' || category.status === 'capReached') {
+    // A bank activates an offer for its whole term.
+    const scope = category.status === 'notActivated' ? 'series' : 'month';
+    actions.unshift({
+      title: t('cards.detail.markActive'),
+      icon: 'check-circle',
+      tone: 'accent',
+      onPress: () => runSave(() => setCategoryStatus(id, 'active', scope)),
+    });
+  }
+
   return (
     <View style={styles.row}>
       <View style={styles.category}>
@@ -34,7 +59,10 @@ export function EditableCategoryRow({category}: {category: CashbackCategory}) {
           category={category}
           detail={
             seriesEndMonth &&
-            t('common.series.through', {month: seriesEndMonth})
+            t('common.series.through', {
+              month: seriesEndMonth,
+              year: dayjs(seriesEndMonth).year(),
+            })
           }
           onPress={editCategory}
         />
@@ -49,19 +77,7 @@ export function EditableCategoryRow({category}: {category: CashbackCategory}) {
       {overlay === 'actions' && (
         <ActionSheet
           title={t('common.categoryRate', {name, percent})}
-          actions={[
-            {
-              title: t('categoryEdit.editTitle'),
-              icon: 'pencil',
-              onPress: editCategory,
-            },
-            {
-              title: t('categoryEdit.delete'),
-              icon: 'trash-can-outline',
-              tone: 'error',
-              onPress: () => openOverlay('delete'),
-            },
-          ]}
+          actions={actions}
           onClose={closeOverlay}
         />
       )}

@@ -14,6 +14,8 @@ import {useTheme} from '@theme/useTheme';
 const DISC_RADIUS = 26;
 /** Fits a 12-letter word at the default text size. */
 const MIN_CELL_WIDTH = 86;
+const MIN_FOUR_COLUMN_WIDTH = 384;
+const MAX_LABEL_SCALE = 1.6;
 
 export function CategoryIconCell({category}: {category: CashbackCategory}) {
   const {colors} = useTheme();
@@ -22,8 +24,9 @@ export function CategoryIconCell({category}: {category: CashbackCategory}) {
   const isActive = category.status === 'active';
   const badgeTone = TONES[isActive ? 'accent' : 'warning'];
   const cellSize = {
-    width: width < 384 ? '33.3%' : '25%',
-    minWidth: MIN_CELL_WIDTH * Math.min(fontScale, 1.6),
+    // Russian names are too long for four columns.
+    width: width < MIN_FOUR_COLUMN_WIDTH || language === 'ru' ? '33.3%' : '25%',
+    minWidth: MIN_CELL_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE),
   } as const;
 
   return (
@@ -74,7 +77,7 @@ export function CategoryIconCell({category}: {category: CashbackCategory}) {
       <Text
         variant="small"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         isCentered>
         {category.name}
       </Text>

@@ -71,10 +71,13 @@ export function ReadyCardRow({
   );
 }
 
-function describeReadyCard({categories}: ReadyCard, t: TFunction): string {
+function describeReadyCard(
+  {categories, isSkipped}: ReadyCard,
+  t: TFunction,
+): string {
   const [firstCategory] = categories;
   if (!firstCategory) {
-    return t('routine.nothingThisMonth');
+    return t(isSkipped ? 'routine.nothingThisMonth' : 'routine.noCategories');
   }
   const hasOneSource = categories.every(
     ({source}) => source === firstCategory.source,
