@@ -7,7 +7,6 @@ import {EMPTY_USER_DATA, type UserData} from '@domain/userData/userData';
 import {ValidationError} from '@domain/userData/ValidationError';
 import type {Services} from '@services/Services';
 import {parseStoredRecord, parseStoredRecords} from './parseStoredValue';
-import {serializeRecords} from './serializeRecords';
 import {getCorruptKey, isCorruptKey, STORAGE_KEYS} from './storageKeys';
 
 const COLLECTIONS = ['cards', 'categories', 'merchants'] as const;
@@ -65,7 +64,7 @@ export class Repository {
     const changedTexts: Texts = {};
     for (const name of COLLECTIONS) {
       if (data[name] !== stored.data[name]) {
-        changedTexts[name] = serializeRecords(data[name]);
+        changedTexts[name] = JSON.stringify(data[name]);
       }
     }
     assertWithinStorageLimit(stored.texts, changedTexts);

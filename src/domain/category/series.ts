@@ -54,6 +54,9 @@ export function repeatCategory(
   {category, months}: {category: CashbackCategory; months: MonthKey[]},
   context: ChangeContext,
 ): Change<RepeatResult> {
+  if (months.length === 0) {
+    return {data, result: {addedCount: 0, skippedCount: 0}};
+  }
   const nameIndex = indexCardNames(data.categories, category.cardId, months);
   const addedRows = months
     .map(month => copyCategoryToMonth(category, month, context))
