@@ -3,7 +3,6 @@ import {listRowNeighbors} from './geometry/neighbors';
 import type {Word} from './geometry/word';
 import {analyzeLayout} from './layout/analyzeLayout';
 import type {Label} from './layout/buildLabels';
-import {introducesList} from './text/applyListRates';
 import {CELL_SEPARATOR} from './text/parseLine';
 
 /**
@@ -18,7 +17,7 @@ export function groupWordsIntoLines(words: readonly Word[]): string[] {
       line: formatLine([pairing.name, pairing.rate]),
     })),
     ...unpairedLabels
-      .filter(label => label.kind !== 'rate' || introducesList(label.text))
+      .filter(label => label.kind !== 'rate')
       .map(label => ({...label, line: formatLine([label])})),
   ];
   return linkIntoChains(

@@ -94,9 +94,27 @@ describe('a rate that introduces a list', () => {
     ).toEqual(['Hotels 5', 'Taxi 5']);
   });
 
+  it('ends at the tab bar', () => {
+    expect(
+      listSelectedRows(['5% cash back on:', 'Taxi', 'Home', 'Travel']),
+    ).toEqual(['Taxi 5']);
+  });
+
   it('does not apply when it is an upper limit', () => {
     expect(
       listSelectedRows(['Earn up to 5% in these categories', 'Hotels']),
     ).toEqual([]);
+  });
+});
+
+describe('a line that is written unlike the list', () => {
+  const list = ['7% Cafes', '3% Taxi', '2% Hotels'];
+
+  it('is not selected when it names nothing recognised', () => {
+    expect(listSelectedRows([...list, 'Profile strength 80%'])).toHaveLength(3);
+  });
+
+  it.each(['Fast food 5%', 'Acme Outlet 5%'])('is selected for %p', line => {
+    expect(listSelectedRows([...list, line])).toHaveLength(4);
   });
 });

@@ -39,9 +39,12 @@ describe('a row', () => {
     'Вклад под 16% годовых',
     'Purchase APR 24.99%',
     'Battery 85%',
+    'Оплачивайте бонусами до 99%',
+    '62% of the goal',
     '5% cash back calendar',
     'Кэшбэк до 30% у партнёров',
     'ОШ№та 5%',
+    '5% Перек…',
   ])('is not selected for %p', line => {
     expect(parseScreenshotLines([line])).toMatchObject([{selected: false}]);
   });

@@ -8,13 +8,11 @@ import {correctLookalikes} from './text/correctLookalikes';
 import {MAX_SENTENCE_LENGTH} from './text/extractName';
 import {joinWrappedLines} from './text/joinWrappedLines';
 import {nameBareRates} from './text/nameBareRates';
-import {getFirstCell, type Offer, parseLine} from './text/parseLine';
-import {NAME_SCORES, scoreName} from './text/scoreName';
+import {isSelectable, type Offer} from './text/offer';
+import {getFirstCell, parseLine} from './text/parseLine';
+import {rejectBanners} from './text/rejectBanners';
 import {removeStatusBarLines} from './text/statusBar';
 import {startsInLowerCase} from './text/wrapping';
-
-/** A symbol inside a word shows that the word was misread. */
-const GARBLED_WORD = /\p{L}[№$@#\\|{}[\]<>=_~^]+\p{L}/u;
 
 /**
  * Returns the rows of a bank's screen, given the lines of `groupWordsIntoLines`
@@ -30,8 +28,11 @@ export function parseScreenshotLines(
     text,
     offers: parseLine(text),
   }));
+  const resolvedLines = rejectBanners(
+    applyListRates(nameBareRates(parsedLines)),
+  );
   return mergeImportCandidates(
-    applyListRates(nameBareRates(parsedLines)).map(({text, offers}) =>
+    resolvedLines.map(({text, offers}) =>
       offers.length > 0 ? offers.flatMap(convertOffer) : convertOtherText(text),
     ),
   );
@@ -47,17 +48,17 @@ function normalizeLine(line: string): string {
   );
 }
 
-function convertOffer({name, rate, isCashback}: Offer): ImportCandidate[] {
+function convertOffer(offer: Offer): ImportCandidate[] {
+  const {name, rate} = offer;
   if (!/\p{L}/u.test(name)) {
     return [];
   }
-  const isName = scoreName(name) > NAME_SCORES.none && !GARBLED_WORD.test(name);
   const portalCondition = isPortalLimitedName(name) ? 'portal' : null;
   return [
     {
       name: formatName(name),
       percent: rate.percent,
-      selected: isCashback && isName && rate.percent !== null,
+      selected: isSelectable(offer),
       condition: rate.isUpperLimit ? 'upTo' : portalCondition,
       isRounded: rate.isRounded,
     },

@@ -4,7 +4,8 @@ import {listNeighbors} from '../geometry/neighbors';
 import {introducesList} from '../text/applyListRates';
 import {extractName} from '../text/extractName';
 import {isKnownName} from '../text/knownNames';
-import {isBareRate, parseLine} from '../text/parseLine';
+import {isBareRate} from '../text/offer';
+import {parseLine} from '../text/parseLine';
 import {NAME_SCORES, scoreName} from '../text/scoreName';
 import {
   isIncomplete,
@@ -28,6 +29,7 @@ export interface Paragraph extends TextBlock {
 }
 
 const MAX_LINE_GAP_EM = 0.95;
+const MIN_SENTENCE_LENGTH = 30;
 /** The least font size ratio of two lines, by how strongly their wording links them. */
 const MIN_FONT_SIZE_RATIOS = {certain: 0.75, likely: 0.87, possible: 0.91};
 
@@ -43,7 +45,8 @@ function createParagraph(lines: Chain<TextBlock>): Paragraph {
   const text = lines.map(line => line.text).reduce(joinWrappedText);
   const offers = parseLine(text);
   const name = offers[0]?.name ?? extractName(text);
-  const rateKind = isBareRate(offers) ? 'rate' : 'offer';
+  const rateKind =
+    isBareRate(offers) && !introducesList(text) ? 'rate' : 'offer';
   return {
     ...uniteBoxes(lines),
     text,
@@ -70,7 +73,9 @@ function isContinuation(
     );
   }
   const hasTwoRates = line.kind !== 'text' && next.kind !== 'text';
-  if (hasTwoRates || line.kind === 'rate' || next.kind === 'rate') {
+  const isLoneRate =
+    line.kind === 'rate' && line.text.length < MIN_SENTENCE_LENGTH;
+  if (hasTwoRates || isLoneRate || next.kind === 'rate') {
     return false;
   }
   if (line.name !== '' && isKnownName(`${line.name} ${next.text}`)) {

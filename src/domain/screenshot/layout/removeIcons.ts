@@ -6,7 +6,7 @@ import {isConnective} from '../text/wrapping';
 
 const MAX_ICON_CHARACTER_COUNT = 3;
 const MAX_FONT_SIZE_RATIO = 1.45;
-const SHORT_NAME = /^\p{Lu}(?:[\p{Lu}\d&/]+|[\p{Ll}/]\p{Ll})[»,.]?$/u;
+const SHORT_NAME = /^\p{Lu}(?:[&/.]?[\p{Lu}\d]+|[\p{Ll}/]\p{Ll})[»,.]?$/u;
 const UP_TO_WORD = /^(?:до|up|to)$/i;
 
 /**

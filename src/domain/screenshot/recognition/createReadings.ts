@@ -8,6 +8,7 @@ import {chainWords} from '../geometry/chainWords';
 import type {Word} from '../geometry/word';
 import {correctLookalikes} from '../text/correctLookalikes';
 import {findRates} from '../text/findRates';
+import {TRUNCATION_MARK} from '../text/offer';
 import {
   type ImageSize,
   PAGE_SEGMENTATION_MODES,
@@ -46,6 +47,8 @@ export function createReadings(
         const gap = (chain[index + 1]?.left ?? getRight(word)) - getRight(word);
         return {
           ...word,
+          text:
+            word.text + (isCutByRightEdge(word, image) ? TRUNCATION_MARK : ''),
           // Tesseract sometimes stretches a word's box over the words after it.
           width: word.width + Math.min(0, gap),
           spaceWidth: Math.max(0, gap),
@@ -85,6 +88,14 @@ function isCutByTileEdge(
     (pass.top > 0 && word.top < pass.top + margin) ||
     (getBottom(pass) < image.height &&
       getBottom(word) > getBottom(pass) - margin)
+  );
+}
+
+/** The last tile of a carousel is partly off the screen. */
+function isCutByRightEdge(word: Word, image: ImageSize): boolean {
+  return (
+    image.width - getRight(word) < word.height / 3 &&
+    /\p{L}{3}[^%]*$/u.test(word.text)
   );
 }
 

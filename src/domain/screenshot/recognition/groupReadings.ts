@@ -1,4 +1,4 @@
-import {getCenterX, getRight} from '../geometry/box';
+import {getCenterX, getHorizontalGap, getRight} from '../geometry/box';
 import {listRowNeighbors} from '../geometry/neighbors';
 import {isKnownWord} from '../text/knownNames';
 import {isConnective} from '../text/wrapping';
@@ -66,7 +66,10 @@ export function isConfirmed({best, alternatives}: ReadingGroup): boolean {
 function isSameWord(first: Reading, second: Reading): boolean {
   return (
     first.pass !== second.pass &&
-    (isCoveredBy(first, second) || isCoveredBy(second, first))
+    (isCoveredBy(first, second) ||
+      isCoveredBy(second, first) ||
+      (first.text === second.text &&
+        getHorizontalGap(first, second) < first.height / 2))
   );
 }
 

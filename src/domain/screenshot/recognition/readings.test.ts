@@ -49,6 +49,12 @@ describe('createReadings', () => {
     ).toEqual([]);
   });
 
+  it('marks a word that runs off the right edge', () => {
+    expect(
+      createReadings(buildWords('Restau', 870, 40), PASS, IMAGE),
+    ).toMatchObject([{text: 'Restau…'}]);
+  });
+
   it.each([
     ['30 %', '30%'],
     ['1, 5%', '1,5%'],

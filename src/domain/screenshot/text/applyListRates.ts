@@ -1,27 +1,34 @@
 import {extractName} from './extractName';
-import type {ParsedLine} from './nameBareRates';
-import {getFirstCell, type Offer} from './parseLine';
-import {isRecognizedName} from './scoreName';
+import type {Offer, ParsedLine} from './offer';
+import {getFirstCell} from './parseLine';
+import {isRecognizedName, NAME_SCORES, scoreName} from './scoreName';
 import {compileWords} from './vocabulary';
 
 const LIST_INTRODUCTION = compileWords(
-  '(?:these|following)(?: \\w+)? categories|(?:этих?|следующи[ех]) категори…|(?:on|at|in|на|в|категориях):$',
+  '(?:these|following)(?: \\w+)? categories|combined purchases|(?:этих?|следующи[ех]) категори…|(?:on|at|in|на|в|категориях):$',
 );
+
+const FIRST_TAB = /^(?:home|accounts?|главн(?:ая|ый))$/i;
 
 /** Whether `text` announces a list: "Earn 5% in these categories". */
 export function introducesList(text: string): boolean {
   return LIST_INTRODUCTION.test(text);
 }
 
-/** Gives the rate of a line that introduces a list to the recognised names under it, up to the next rate. */
+/** Gives the rate of a line that introduces a list to the recognised names under it, up to the next rate or the tab bar. */
 export function applyListRates(lines: readonly ParsedLine[]): ParsedLine[] {
   let listOffer: Offer | undefined;
   return lines.map(line => {
     const [offer] = line.offers;
     if (offer) {
       // Under "up to 5%" each name has a rate of its own.
-      const isShared = introducesList(line.text) && !offer.rate.isUpperLimit;
+      const isShared =
+        introducesList(line.text) &&
+        scoreName(offer.name) === NAME_SCORES.none &&
+        !offer.rate.isUpperLimit;
       listOffer = isShared ? offer : undefined;
+    } else if (FIRST_TAB.test(line.text)) {
+      listOffer = undefined;
     }
     if (offer || !listOffer) {
       return line;

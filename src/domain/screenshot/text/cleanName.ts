@@ -1,7 +1,7 @@
 import {isKnownName} from './knownNames';
 import {isConnective} from './wrapping';
 
-const EDGE_PUNCTUATION = /^[^\p{L}\p{N}«"“]+|[^\p{L}\p{N}+)»"”]+$/gu;
+const EDGE_PUNCTUATION = /^[^\p{L}\p{N}«"“]+|[^\p{L}\p{N}+)»"”…]+$/gu;
 const ENCLOSED_TEXT = /^[«"“]([^«»"“”]*)[»"”]?$|^([^«"“(]*)[»"”)]$/;
 
 /** Removes the characters that icons are read as, and the punctuation and quotes around `text`. */

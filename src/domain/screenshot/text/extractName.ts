@@ -21,7 +21,7 @@ const LEADING_FILLER = compileWords(
   `^${FILLER}(?: ${FILLER})*(?: ${PREPOSITION}|[ ,:–—-]+(?:${SUBTITLE_START}) .*)?`,
 );
 const TRAILING_FILLER = compileWords(
-  `(?:(?:${FILLER}|and|и) )*(?:${FILLER}|and|и)$|(?<=, )plus$`,
+  `(?:(?:${FILLER}|and|и) )*(?:${FILLER}|and|и)$|(?<=^|, )plus$`,
 );
 /** A capitalised preposition belongs to the name: "На все покупки", "At Home". */
 const LEADING_PREPOSITION = new RegExp(`^(?:${PREPOSITION}|ON|AT) `);

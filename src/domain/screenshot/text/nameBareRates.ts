@@ -1,11 +1,8 @@
+import {introducesList} from './applyListRates';
 import {extractName} from './extractName';
-import {applyTitle, isBareRate, type Offer} from './parseLine';
+import {isBareRate, type ParsedLine} from './offer';
+import {applyTitle} from './parseLine';
 import {NAME_SCORES, scoreName} from './scoreName';
-
-export interface ParsedLine {
-  text: string;
-  offers: Offer[];
-}
 
 interface TitleMatch {
   rateIndex: number;
@@ -38,10 +35,10 @@ export function nameBareRates(lines: readonly ParsedLine[]): ParsedLine[] {
 
 function matchTitles(lines: readonly ParsedLine[], step: number): TitleMatch[] {
   const hasBareRate = (index: number) => isBareRate(lines[index]?.offers ?? []);
-  return lines.flatMap((_, rateIndex) => {
+  return lines.flatMap(({text}, rateIndex) => {
     // Consecutive rates are a column that was read apart from its names.
     const isInColumn = hasBareRate(rateIndex - 1) || hasBareRate(rateIndex + 1);
-    if (!hasBareRate(rateIndex) || isInColumn) {
+    if (!hasBareRate(rateIndex) || isInColumn || introducesList(text)) {
       return [];
     }
     const titleIndex = findTitleIndex(lines, rateIndex + step);

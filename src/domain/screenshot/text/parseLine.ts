@@ -1,17 +1,9 @@
 import {extractName} from './extractName';
-import {findRates, type Rate} from './findRates';
+import {findRates} from './findRates';
+import type {Offer} from './offer';
 import {NAME_SCORES, scoreName} from './scoreName';
 import {splitNameList} from './splitNameList';
 import {compileWords, OTHER_PERCENTAGE} from './vocabulary';
-
-/** A rate and the name that it applies to. */
-export interface Offer {
-  /** Empty when the line holds nothing but the rate. */
-  name: string;
-  rate: Rate;
-  /** False for a discount, an interest rate and the like. */
-  isCashback: boolean;
-}
 
 /** Separates the name, rate and subtitles of one row. */
 export const CELL_SEPARATOR = ' · ';
@@ -55,20 +47,20 @@ export function getFirstCell(line: string): string {
   return line.split(CELL_SEPARATOR, 1).join('');
 }
 
-/** Whether `offers`, the result of `parseLine`, is a rate whose name is elsewhere. */
-export function isBareRate(offers: readonly Offer[]): boolean {
-  return offers.length === 1 && offers[0]?.name === '';
-}
-
 /** Names `offer` after `title`, unless its own name is the better one. */
 export function applyTitle(offer: Offer, title: string): Offer[] {
   const titleName = extractName(title);
   const isCashback = offer.isCashback && !OTHER_PERCENTAGE_WORD.test(title);
-  const names =
-    chooseName(titleName, offer.name) === offer.name
-      ? [offer.name]
-      : splitNameList(titleName, title);
-  return names.map(name => ({...offer, name, isCashback}));
+  if (chooseName(titleName, offer.name) === offer.name) {
+    return [{...offer, isCashback}];
+  }
+  const format = offer.name === '' ? 'separate' : offer.format;
+  return splitNameList(titleName, title).map(name => ({
+    ...offer,
+    name,
+    format,
+    isCashback,
+  }));
 }
 
 function parseCell(text: string): Offer[] {
@@ -88,7 +80,12 @@ function parseCell(text: string): Offer[] {
   return rates.flatMap((rate, rateIndex) => {
     const index = isNameFirst ? rateIndex : rateIndex + 1;
     return splitNameList(names[index] ?? '', fragments[index] ?? '').map(
-      name => ({name, rate, isCashback: isCashback && !rate.isNegative}),
+      name => ({
+        name,
+        rate,
+        format: isNameFirst ? 'nameFirst' : 'rateFirst',
+        isCashback: isCashback && !rate.isNegative,
+      }),
     );
   });
 }

@@ -34,7 +34,7 @@ export const PURCHASE =
 
 /** The start of a cap, period or condition that follows a name. */
 export const TERMS = [
-  '(?:(?:on|for) )?up to|on (?:the|your) first|when|until|after|including|excluding|with activation|spend(?= \\$)',
+  '(?:(?:on|for) )?up to|on (?:the|your) first|when|until|after|including|excluding|automatically|with activation|spend(?= \\$)',
   '(?:this|each|every|next|per) (?:month|quarter|year)',
   `(?:now )?(?:through|thru|from|in|for|в|на|за) (?:${MONTH})`,
   '(?:до|от|с|по|through|thru) \\d+|при|кроме|если|в (?:этом )?месяце?',
@@ -47,10 +47,10 @@ export const SUBTITLE_KEYWORD =
 /** Starts a subtitle, but may also start a name: "Для дома", "Max Mara". */
 export const SUBTITLE_START = `${SUBTITLE_KEYWORD}|max|min|only|then|with|для|со?|от|по|не|без`;
 
-/** Found in headings and banners, but not in the name of a category. */
+/** Found in headings and banners, as a Russian imperative is, but not in the name of a category. */
 export const HEADING = [
-  'categories|category$|^your$|calendar|choose|offers?|deals|partners?|refer|invite|quarter|earned|to$',
-  'категори[ий]|категори(?:[яю]|ях)$|^ваши$|выбер…|выгод[аы]|предложени…|акции|партн[её]р…|пригла[сш]…',
+  'categories|category$|^your?|calendar|choose|offers?|deals|partners?|refer|invite|quarter|earned|to$',
+  'категори[ий]|категори(?:[яю]|ях)$|^ваши$|[а-яё]{3,}(?:[аеуя]йте|ите)|выбери|выгод[аы]|предложени…|акции|партн[её]р…|пригла[сш]…',
   REWARD,
   `(?:^|\\d )(?:${MONTH})|(?:${MONTH}) \\d+`,
 ].join('|');
@@ -61,9 +61,9 @@ export const CONTROL =
 
 /** Marks a percentage as something other than cashback. */
 export const OTHER_PERCENTAGE = [
-  '(?<=% ?)off|discounts?(?! stores)|sale|save(?= (?:up to )?\\d)|скидк…|распродаж…',
-  'ap[ry](?! \\d+(?![\\d.%]))|interest|savings|deposits?|loans?|mortgage|fees?|годовых|вклад…|ставк[аеи]|остаток|накопительн…|кредит[аыу]?|ипотек…|рассрочк…|комисси…|ндс',
-  'used|completed?|progress|использовано|потрачено|выполнено|battery|заряда?|батаре[яи]',
+  '(?<=% ?)(?:off?|more)|discounts?(?! stores)|sale|save(?= (?:up to )?\\d)|скидк…|распродаж…',
+  'ap[ry](?! \\d+(?![\\d.%]))|interest|yield|доход…|savings|deposits?|loans?|mortgage|fees?|годовых|вклад…|ставк[аеи]|остаток|накопительн…|кредит[аыу]?|ипотек…|рассрочк…|комисси…|ндс',
+  'used|стоимости|completed?|progress|использовано|потрачено|выполнено|battery|заряда?|батаре[яи]',
 ].join('|');
 
 /** Never ends a name, so the name continues on the next line. */
