@@ -9,9 +9,8 @@ import {useCardsScreen} from './useCardsScreen';
 
 export function CardsScreen() {
   const {t} = useTranslation();
-  const {cards, moveCard, monthSwitcher, displayMode, setDisplayMode} =
+  const {hasCards, monthSwitcher, displayMode, setDisplayMode} =
     useCardsScreen();
-  const hasCards = cards.length > 0;
   return (
     <TabScreenLayout
       title={t('common.tabs.Cards')}
@@ -21,11 +20,7 @@ export function CardsScreen() {
           <DisplayModeControl value={displayMode} onChange={setDisplayMode} />
         )
       }>
-      {hasCards ? (
-        <CardList cards={cards} onMoveCard={moveCard} />
-      ) : (
-        <NoCards />
-      )}
+      {hasCards ? <CardList /> : <NoCards />}
     </TabScreenLayout>
   );
 }

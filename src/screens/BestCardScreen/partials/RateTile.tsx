@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -9,6 +10,7 @@ import {PercentText} from '@components/atoms/PercentText';
 import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
 import type {BestRateTile} from '@domain/ranking/listBestRates';
+import type {Search} from '@hooks/useSearch';
 import {joinDetails} from '@i18n/descriptions';
 import {describeCardRate} from '@i18n/rankingDescriptions';
 import {spacing} from '@theme/metrics';
@@ -16,12 +18,12 @@ import {useWindowClass} from '@theme/useWindowClass';
 
 interface RateTileProps {
   tile: BestRateTile;
-  onPress: () => void;
+  onSelect: (search: Search) => void;
 }
 
-export function RateTile({
-  tile: {label, icon, bestMatch},
-  onPress,
+export const RateTile = memo(function RateTile({
+  tile: {label, icon, query, bestMatch},
+  onSelect,
 }: RateTileProps) {
   const {t} = useTranslation();
   const {isNarrow} = useWindowClass();
@@ -29,7 +31,7 @@ export function RateTile({
   return (
     <Touchable
       label={joinDetails(label, describeCardRate(bestMatch, t))}
-      onPress={onPress}
+      onPress={() => onSelect({query})}
       style={styles.tile}>
       <Panel style={styles.panel}>
         <View style={styles.header}>
@@ -54,7 +56,7 @@ export function RateTile({
       </Panel>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {flex: 1, marginBottom: spacing.gap},

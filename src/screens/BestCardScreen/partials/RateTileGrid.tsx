@@ -29,9 +29,7 @@ export const RateTileGrid = memo(function RateTileGrid({
       numColumns={columnCount}
       columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
       initialNumToRender={6}
-      renderItem={({item}) => (
-        <RateTile tile={item} onPress={() => onSelect({query: item.query})} />
-      )}
+      renderItem={({item}) => <RateTile tile={item} onSelect={onSelect} />}
       ListHeaderComponent={<MissingCardsNotice style={styles.notice} />}
       ListFooterComponent={
         <RateTileFooter baseRate={baseRate} onSelect={onSelect} />

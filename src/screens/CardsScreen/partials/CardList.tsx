@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import DraggableFlatList, {
   type RenderItem,
@@ -7,6 +7,7 @@ import DraggableFlatList, {
 
 import {TAB_SCROLL_PROPS} from '@components/templates/TabScreenLayout';
 import type {Card} from '@domain/card/card';
+import {useCardOrder} from '../useCardOrder';
 import {CardListFooter} from './CardListFooter';
 import {CardListHeader} from './CardListHeader';
 import {CardListItem} from './CardListItem';
@@ -14,12 +15,9 @@ import {CardListItem} from './CardListItem';
 /** Movement below this distance scrolls the list instead of starting its pan gesture. */
 const DRAG_ACTIVATION_DISTANCE = 16;
 
-interface CardListProps {
-  cards: Card[];
-  onMoveCard: (fromIndex: number, toIndex: number) => void;
-}
-
-export function CardList({cards, onMoveCard}: CardListProps) {
+/** Its items select the month and the display mode, so a change of either leaves the list alone. */
+export const CardList = memo(function CardList() {
+  const {cards, moveCard} = useCardOrder();
   // On a phone the list keeps a cell's drag offset until the keys change, so
   // every drop changes them, including one that keeps the order.
   const [dropCount, setDropCount] = useState(0);
@@ -37,12 +35,12 @@ export function CardList({cards, onMoveCard}: CardListProps) {
           onLongPress={drag}
           onMove={offset => {
             const index = getIndex() ?? 0;
-            onMoveCard(index, index + offset);
+            moveCard(index, index + offset);
           }}
         />
       </ScaleDecorator>
     ),
-    [onMoveCard],
+    [moveCard],
   );
 
   return (
@@ -56,7 +54,7 @@ export function CardList({cards, onMoveCard}: CardListProps) {
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       onDragEnd={({from, to}) => {
         setDropCount(dropCount + 1);
-        onMoveCard(from, to);
+        moveCard(from, to);
       }}
       ListHeaderComponent={CardListHeader}
       ListFooterComponent={CardListFooter}
@@ -64,7 +62,7 @@ export function CardList({cards, onMoveCard}: CardListProps) {
       style={styles.list}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: {flex: 1},
