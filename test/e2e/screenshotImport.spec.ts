@@ -1,56 +1,48 @@
 import {expect} from '@playwright/test';
+import path from 'node:path';
 
 import {fillField, pressButton, pressRow} from './actions';
 import {openScenario, test} from './fixtures';
-import {drawBankScreenshot, pickImages} from './screenshotFiles';
+import {pickImages} from './screenshotFiles';
 
-async function importImage(page, scenario, file) {
+/** Five offers for March, beside a battery level and an interest rate. */
+const IMAGE_PATH = path.join(
+  __dirname,
+  '../../bench/import/fixtures/basic/right-aligned-en-light.png',
+);
+
+async function importImage(page, scenario) {
   await openScenario(page, scenario);
   await pressRow(page, '4821');
   await pickImages(
     page,
     () => pressButton(page, 'Import from screenshot'),
-    file,
+    IMAGE_PATH,
   );
 }
 
-test('an image is recognised and its categories are saved', async ({
-  page,
-  browser,
-}) => {
-  const offers = [
-    ['Cafes', '7%'],
-    ['Taxi', '3%'],
-    ['Аптеки', '2.5%'],
-  ];
-  await importImage(
-    page,
-    'new-month',
-    await drawBankScreenshot(browser, 'Your cashback', offers),
-  );
+test('an image is recognised and its categories are saved', async ({page}) => {
+  await importImage(page, 'new-month');
 
-  await pressButton(page, 'Add 3 categories');
-  await page.getByText('Everyday: added 3').waitFor();
+  await pressButton(page, 'Add 5 categories');
+  await page.getByText('Everyday: added 5').waitFor();
   await page.reload();
   await pressRow(page, '4821');
 
-  for (const offer of offers) {
-    await expect(
-      page.getByRole('button', {name: offer.join(' ')}).last(),
-    ).toBeVisible();
+  for (const name of [
+    'Movie theaters 10%',
+    'Fast food 2.5%',
+    'Gyms and fitness clubs 2.5%',
+    'Bookstores 2.5%',
+    'All purchases 1%',
+  ]) {
+    await expect(page.getByRole('button', {name}).last()).toBeVisible();
   }
 });
 
-test('a blocked save brings the invalid field into view', async ({
-  page,
-  browser,
-}) => {
+test('a blocked save brings the invalid field into view', async ({page}) => {
   await page.setViewportSize({width: 320, height: 360});
-  await importImage(
-    page,
-    'fixed-lines',
-    await drawBankScreenshot(browser, 'Your cashback', []),
-  );
+  await importImage(page, 'fixed-lines');
   const field = page.getByLabel('Percentage: Cafes');
   await fillField(page, 'Percentage: Cafes', '');
   await page.getByText('Adding to').scrollIntoViewIfNeeded();
