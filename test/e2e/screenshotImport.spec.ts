@@ -1,5 +1,5 @@
-import {expect} from '@playwright/test';
 import path from 'node:path';
+import {expect} from '@playwright/test';
 
 import {fillField, pressButton, pressRow} from './actions';
 import {openScenario, test} from './fixtures';
