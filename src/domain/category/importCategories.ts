@@ -91,7 +91,11 @@ function createCategory(
   });
 }
 
-function hasOtherTerms(category: CashbackCategory, row: ImportedRow): boolean {
+/** Whether importing `row` changes the existing `category`. */
+export function hasOtherTerms(
+  category: CashbackCategory,
+  row: ImportedRow,
+): boolean {
   return (
     row.percent !== category.percent ||
     row.icon !== category.icon ||

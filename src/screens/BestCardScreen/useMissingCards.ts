@@ -1,21 +1,14 @@
-import {useMemo} from 'react';
-
-import {listCardsNeedingMonth} from '@domain/routine/listCardsNeedingMonth';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useAppStore} from '@hooks/useAppStore';
+import {useCardsNeedingMonth} from '@hooks/useCardsNeedingMonth';
 
 /** Finds the cards whose categories for the current month have not been entered. */
 export function useMissingCards() {
   const navigation = useAppNavigation();
-  const cards = useAppStore(state => state.cards);
-  const categoriesByMonth = useAppStore(state => state.categoriesByMonth);
   const month = useAppStore(state => state.currentMonth);
   return {
     month,
-    missingCards: useMemo(
-      () => listCardsNeedingMonth({cards, categoriesByMonth, month}),
-      [cards, categoriesByMonth, month],
-    ),
+    missingCards: useCardsNeedingMonth(month),
     openChecklist: () => navigation.navigate('MonthSetup', {month}),
   };
 }

@@ -41,7 +41,7 @@ export function ReminderScreen({navigation}: StackScreenProps<'Reminder'>) {
               message={t('settings.reminder.denied')}
             />
             <Button
-              label={t('settings.reminder.openSettings')}
+              label={t('common.openSettings')}
               icon="cog"
               onPress={() => Linking.openSettings()}
             />

@@ -1,5 +1,5 @@
 import type {CashbackCategory} from '../../category/category';
-import type {ImportedRow} from '../../category/importCategories';
+import {hasOtherTerms, type ImportedRow} from '../../category/importCategories';
 import {compareOffer} from '../../ranking/compareOffer';
 import type {ExplainedOffer, OfferReason} from '../../ranking/explainOffers';
 import type {Offer} from '../../ranking/spendingSegments';
@@ -54,15 +54,13 @@ function compareWithOtherCards(
 }
 
 function getSaveEffect(category: CashbackCategory, row: ImportedRow) {
-  return hasSameRate(category, row) && category.icon === row.icon
-    ? 'unchanged'
-    : 'updated';
+  return hasOtherTerms(category, row) ? 'updated' : 'unchanged';
 }
 
 function isSameOffer(first: Offer, second: Offer): boolean {
-  return first.name === second.name && hasSameRate(first, second);
-}
-
-function hasSameRate(first: Offer, second: Offer): boolean {
-  return first.percent === second.percent && first.status === second.status;
+  return (
+    first.name === second.name &&
+    first.percent === second.percent &&
+    first.status === second.status
+  );
 }

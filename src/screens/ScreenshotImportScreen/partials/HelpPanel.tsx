@@ -10,13 +10,17 @@ import {
   listSuggestibleRows,
 } from '@domain/screenshot/review/suggestRows';
 import {MAX_CATEGORY_COUNT_PER_CARD_MONTH} from '@domain/userData/limits';
+import {useCardsNeedingMonth} from '@hooks/useCardsNeedingMonth';
 import type {ReviewForm} from '../useReviewForm';
 import {LimitPicker} from './LimitPicker';
 
 /** "Help me choose": a strip until it is opened. */
 export function HelpPanel({form}: {form: ReviewForm}) {
   const {t} = useTranslation();
-  const {selectionLimit, suggestion} = form.review;
+  const {selectionLimit, suggestion, target} = form.review;
+  const missingCards = useCardsNeedingMonth(target.month).filter(
+    ({id}) => id !== target.cardId,
+  );
   const offerCount = listSuggestibleRows(form.review).length;
 
   if (offerCount < 2) {
@@ -53,6 +57,14 @@ export function HelpPanel({form}: {form: ReviewForm}) {
       <Text variant="caption" color="onBrandSecondary">
         {t('screenshot.help.assumption')}
       </Text>
+      {missingCards.length > 0 && (
+        <Text variant="caption" color="onBrandSecondary" numberOfLines={3}>
+          {t('screenshot.help.missingCards', {
+            month: target.month,
+            names: missingCards.map(({name}) => name).join(', '),
+          })}
+        </Text>
+      )}
       <IconButton
         label={t('screenshot.help.close')}
         icon="close"

@@ -32,7 +32,7 @@ export function ImportFailureMessage({
 }: ImportFailureMessageProps) {
   const {t} = useTranslation();
   const settingsButton = {
-    label: t('screenshot.openSettings'),
+    label: t('common.openSettings'),
     onPress: () => Linking.openSettings(),
   };
   const retryButton = {label: t('common.retry'), onPress: onPickAgain};

@@ -14,7 +14,7 @@ import {Text} from '@components/atoms/Text';
 import {TextButton} from '@components/atoms/TextButton';
 import {radii, shadows, spacing} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import {PHONE_ASPECT_RATIO} from '../useImageAspectRatio';
+import {PHONE_ASPECT_RATIO} from '../useImageSize';
 import {MAX_IMAGE_COUNT, type ReadProgress} from '../useScreenshotReader';
 import {ScannedImage} from './ScannedImage';
 
@@ -72,7 +72,8 @@ export function ReadingProgress({
       <View style={styles.caption}>
         <View style={styles.title}>
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessible
+            accessibilityLabel={t('common.loading')}
             color={colors.primary}
           />
           <Text role="heading" variant="heading">

@@ -2,7 +2,7 @@ import {Image, StyleSheet, View} from 'react-native';
 
 import {radii} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import {PHONE_ASPECT_RATIO, useImageAspectRatio} from '../useImageAspectRatio';
+import {PHONE_ASPECT_RATIO, useImageSize} from '../useImageAspectRatio';
 import {ScanLine} from './ScanLine';
 
 const MAX_WIDTH = 240;
@@ -15,7 +15,10 @@ interface ScannedImageProps {
 /** The image being read. One taller than a phone screen is cropped. */
 export function ScannedImage({uri, maxHeight}: ScannedImageProps) {
   const {colors} = useTheme();
-  const aspectRatio = Math.max(useImageAspectRatio(uri), PHONE_ASPECT_RATIO);
+  const aspectRatio = Math.max(
+    useImageSize(uri).aspectRatio,
+    PHONE_ASPECT_RATIO,
+  );
   const height = Math.min(maxHeight, MAX_WIDTH / aspectRatio);
   return (
     <View style={[styles.frame, {backgroundColor: colors.brandOverlay}]}>

@@ -14,9 +14,12 @@ import {IconButton} from '@components/atoms/IconButton';
 import {Text} from '@components/atoms/Text';
 import {spacing} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import {useImageAspectRatio} from '../useImageAspectRatio';
+import {useImageSize} from '../useImageAspectRatio';
 
 const MAX_ZOOM_SCALE = 3;
+
+/** 64 MB decoded. Android's resizing limits an image to 2,048 pixels, which blurs text. */
+const MAX_FULL_SIZE_PIXEL_COUNT = 16_000_000;
 
 interface ScreenshotViewerProps {
   uris: string[];
@@ -92,7 +95,7 @@ export function ScreenshotViewer({uris, onClose}: ScreenshotViewerProps) {
 }
 
 function ScrollableImage({uri, label}: {uri: string; label: string}) {
-  const aspectRatio = useImageAspectRatio(uri);
+  const {aspectRatio, pixelCount} = useImageSize(uri);
   return (
     <ScrollView
       tabIndex={0}
@@ -102,7 +105,9 @@ function ScrollableImage({uri, label}: {uri: string; label: string}) {
         accessible
         aria-label={label}
         source={{uri}}
-        resizeMethod="resize"
+        resizeMethod={
+          pixelCount <= MAX_FULL_SIZE_PIXEL_COUNT ? 'none' : 'resize'
+        }
         style={[styles.image, {aspectRatio}]}
       />
     </ScrollView>

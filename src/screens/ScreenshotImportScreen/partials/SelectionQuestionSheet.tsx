@@ -41,11 +41,28 @@ export function SelectionQuestionSheet({form}: {form: ReviewForm}) {
         limit: review.selectionLimit,
       })}
       renderFooter={closeSheet => (
+        <SaveButton
+          rowCount={chosenIds.length}
+          onPress={() => closeSheet(() => submitRows(chosenIds))}
+        />
+      )}
+      onClose={form.closeQuestion}>
+      {closeSheet => (
         <>
-          <SaveButton
-            rowCount={chosenIds.length}
-            onPress={() => closeSheet(() => submitRows(chosenIds))}
-          />
+          <RowList>
+            {offers.map(({id, name, percent}) => (
+              <ListRow
+                key={id}
+                role="checkbox"
+                aria-checked={chosenIds.includes(id)}
+                title={name}
+                accessibilityLabel={t('common.categoryRate', {name, percent})}
+                leading={<CheckMark isChecked={chosenIds.includes(id)} />}
+                trailing={<PercentText percent={percent} />}
+                onPress={() => toggleOffer(id)}
+              />
+            ))}
+          </RowList>
           <View style={styles.alternatives}>
             <TextButton
               label={t('screenshot.help.title')}
@@ -62,23 +79,6 @@ export function SelectionQuestionSheet({form}: {form: ReviewForm}) {
             />
           </View>
         </>
-      )}
-      onClose={form.closeQuestion}>
-      {() => (
-        <RowList>
-          {offers.map(({id, name, percent}) => (
-            <ListRow
-              key={id}
-              role="checkbox"
-              aria-checked={chosenIds.includes(id)}
-              title={name}
-              accessibilityLabel={t('common.categoryRate', {name, percent})}
-              leading={<CheckMark isChecked={chosenIds.includes(id)} />}
-              trailing={<PercentText percent={percent} />}
-              onPress={() => toggleOffer(id)}
-            />
-          ))}
-        </RowList>
       )}
     </BottomSheet>
   );

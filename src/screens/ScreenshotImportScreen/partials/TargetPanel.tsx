@@ -22,6 +22,7 @@ import {useOverlay} from '@hooks/useOverlay';
 import {formatMonthYear} from '@i18n/formatters';
 import {useLanguage} from '@i18n/useLanguage';
 import {sizes, spacing} from '@theme/metrics';
+import {useWindowClass} from '@theme/useWindowClass';
 import {ScreenshotThumbnail} from './ScreenshotThumbnail';
 
 const LEADING_WIDTH = 26;
@@ -39,15 +40,16 @@ export const TargetPanel = memo(function TargetPanel({
 }: TargetPanelProps) {
   const {t} = useTranslation();
   const language = useLanguage();
+  const {isVeryNarrow} = useWindowClass();
   const cards = useAppStore(state => state.cards);
   const currentMonth = useAppStore(state => state.currentMonth);
   const card = useCard(cardId);
   const {overlay, openOverlay, closeOverlay} = useOverlay<'card' | 'month'>();
 
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, isVeryNarrow && styles.stackedPanel]}>
       <ScreenshotThumbnail uris={imageUris} />
-      <View style={styles.fill}>
+      <View style={isVeryNarrow ? styles.fullWidth : styles.fill}>
         <Text variant="overline" color="textSecondary" style={styles.overline}>
           {t('screenshot.addingTo')}
         </Text>
@@ -114,7 +116,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingVertical: 8,
   },
+  stackedPanel: {flexDirection: 'column', gap: 0},
   fill: {flex: 1},
+  fullWidth: {alignSelf: 'stretch'},
   overline: {marginTop: 8},
   button: {
     minHeight: sizes.touchTarget,

@@ -49,6 +49,7 @@ export const PercentInput = memo(function PercentInput({
         placeholder="–"
         inputMode="decimal"
         enterKeyHint="done"
+        inputAccessoryViewButtonLabel={t('common.done')}
         selectTextOnFocus
         onChangeText={text =>
           onEdit({percentText: text.trim().replace(/%$/, '')})

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {sizes, spacing} from '@theme/metrics';
+import {useWindowClass} from '@theme/useWindowClass';
 import {useRowMetrics} from './useRowMetrics';
 
 type RowLayoutProps = Record<
@@ -22,17 +23,21 @@ export function RowLayout({
   isTextOnly,
 }: RowLayoutProps) {
   const {isStacked} = useRowMetrics();
+  const {isVeryNarrow} = useWindowClass();
   if (isStacked) {
     return (
       <View style={styles.stack}>
         <View style={styles.line}>
           {checkbox}
-          <View style={[styles.texts, styles.padded]}>{nameInput}</View>
+          <View style={[styles.texts, styles.padded]}>
+            {nameInput}
+            {isVeryNarrow && notes}
+          </View>
         </View>
         {!isTextOnly && (
           <View style={[styles.line, styles.secondLine]}>
             {iconButton}
-            <View style={styles.texts}>{notes}</View>
+            <View style={styles.texts}>{!isVeryNarrow && notes}</View>
             {percentInput}
           </View>
         )}
