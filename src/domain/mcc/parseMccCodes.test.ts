@@ -48,6 +48,9 @@ describe('ranges', () => {
     '3000\u00A0–\u00A03299.',
     '3000–\n3299',
     '(MCC 3000--3299)',
+    'с 3000 по 3299',
+    'от 3000 до 3299 включительно',
+    '3000 to 3299',
   ])('reads %j as one range', text => {
     expect(parseMccCodes(text)).toEqual({
       codes: [],

@@ -35,6 +35,10 @@ const RANGE_PATTERN = new RegExp(
   'i',
 );
 
+/** "3000 to 3299", "с 3000 по 3299". */
+const WORDED_RANGE_PATTERN =
+  /(?:(?:from|от|[сc])\s+)?(\d{4})\s+(?:to|through|thru|по|до)\s+(\d{4})(?:\s+(?:inclusive|включительно))?/gi;
+
 /**
  * Parses a typed or pasted list of codes and ranges. `codes` and `ranges` are
  * in the canonical form of `mergeMccLists`, however `text` groups them.
@@ -42,7 +46,10 @@ const RANGE_PATTERN = new RegExp(
 export function parseMccCodes(text: string): ParsedMccCodes {
   const mccRanges: MccRange[] = [];
   const invalidTokens: string[] = [];
-  for (const token of new Set(text.match(TOKEN_PATTERN))) {
+  const tokens = text
+    .replace(WORDED_RANGE_PATTERN, '$1–$2')
+    .match(TOKEN_PATTERN);
+  for (const token of new Set(tokens)) {
     const range = parseRange(token);
     if (range) {
       mccRanges.push(range);
