@@ -17,6 +17,10 @@ describe('suggestCategoryIcon', () => {
     expect(suggestCategoryIcon('Такси и каршеринг')).toBe('taxi');
   });
 
+  it("returns the icon of a bundled shop's category", () => {
+    expect(suggestCategoryIcon('Пятёрочка')).toBe('cart');
+  });
+
   it('returns the default icon for an unknown name', () => {
     expect(suggestCategoryIcon('Tasty Coffee')).toBe('tag');
   });

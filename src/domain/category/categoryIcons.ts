@@ -1,3 +1,4 @@
+import {findBundledMerchant} from '../merchant/bundledMerchants';
 import {resolveCategoryKeys} from './resolveCategoryKeys';
 import {getStandardCategory, STANDARD_CATEGORIES} from './standardCategories';
 
@@ -24,8 +25,9 @@ export const CATEGORY_ICONS: readonly string[] = [
   ...ADDITIONAL_ICONS,
 ];
 
-/** Returns the icon of the first standard category that `name` covers. */
+/** Returns the icon of the first standard category that `name` covers, or of its shop's. */
 export function suggestCategoryIcon(name: string): string {
-  const [key = ''] = resolveCategoryKeys(name);
+  const [key = findBundledMerchant(name)?.categoryKey ?? ''] =
+    resolveCategoryKeys(name);
   return getStandardCategory(key)?.icon ?? DEFAULT_CATEGORY_ICON;
 }
