@@ -19,8 +19,9 @@ describe('getCategoryTerms', () => {
   it('has no terms with equal stems and different keys', () => {
     // The filler word rules out the exact match, so the stems decide.
     const collisions = getCategoryTerms().filter(
-      ({words, keys}) =>
-        findInflectedTerm(['select', ...words])?.keys.join() !== keys.join(),
+      ({words, narrowestKeys}) =>
+        findInflectedTerm(['select', ...words])?.narrowestKeys.join() !==
+        narrowestKeys.join(),
     );
 
     expect(collisions).toEqual([]);

@@ -1,6 +1,7 @@
 import umbrellaCategories from '../../data/umbrellaCategories.json';
 import {splitIntoWords} from '../text/normalizeText';
 import {STANDARD_CATEGORIES} from './standardCategories';
+import {getKeywordKey, NAMED_SUBCATEGORIES} from './subcategories';
 
 export interface CategoryTerm {
   /** The term as the bundled data writes it. */
@@ -11,7 +12,9 @@ export interface CategoryTerm {
   words: readonly string[];
   /** One key, or several for an umbrella term such as "Travel". */
   keys: readonly string[];
-  /** True for a single purchase, false for a name of the whole category. */
+  /** The key of the term's subcategory, or else `keys`. */
+  narrowestKeys: readonly string[];
+  /** True for a single purchase, false for the name of a category or subcategory. */
   isKeyword: boolean;
 }
 
@@ -22,20 +25,21 @@ let termByText: Map<string, CategoryTerm> | undefined;
 export function getCategoryTerms(): readonly CategoryTerm[] {
   terms ??= [
     ...STANDARD_CATEGORIES.flatMap(({key, name, synonyms, keywords}) => [
-      ...createTerms([name.en, name.ru, ...synonyms.en, ...synonyms.ru], {
-        keys: [key],
-        isKeyword: false,
-      }),
-      ...createTerms([...keywords.en, ...keywords.ru], {
-        keys: [key],
-        isKeyword: true,
-      }),
+      ...createTerms([name.en, name.ru, ...synonyms.en, ...synonyms.ru], [key]),
+      ...[...keywords.en, ...keywords.ru].map(keyword =>
+        createKeywordTerm(keyword, key, getKeywordKey(keyword)),
+      ),
     ]),
+    ...NAMED_SUBCATEGORIES.flatMap(
+      ({key, categoryKey, name, synonyms, keywords}) => [
+        ...createTerms([name.en, name.ru, ...synonyms], [categoryKey], [key]),
+        ...keywords.map(keyword =>
+          createKeywordTerm(keyword, categoryKey, key),
+        ),
+      ],
+    ),
     ...umbrellaCategories.flatMap(({keys, synonyms}) =>
-      createTerms([...synonyms.en, ...synonyms.ru], {
-        keys,
-        isKeyword: false,
-      }),
+      createTerms([...synonyms.en, ...synonyms.ru], keys),
     ),
   ];
   return terms;
@@ -51,10 +55,31 @@ export function findExactTerm(
 
 function createTerms(
   wordings: string[],
-  {keys, isKeyword}: Pick<CategoryTerm, 'keys' | 'isKeyword'>,
+  keys: string[],
+  narrowestKeys = keys,
 ): CategoryTerm[] {
-  return [...new Set(wordings)].map(wording => {
-    const words = splitIntoWords(wording);
-    return {wording, text: words.join(' '), words, keys, isKeyword};
-  });
+  return [...new Set(wordings)].map(wording =>
+    createTerm(wording, keys, narrowestKeys),
+  );
+}
+
+function createKeywordTerm(
+  keyword: string,
+  categoryKey: string,
+  subcategoryKey: string,
+): CategoryTerm {
+  return {
+    ...createTerm(keyword, [categoryKey], [subcategoryKey]),
+    isKeyword: true,
+  };
+}
+
+function createTerm(
+  wording: string,
+  keys: string[],
+  narrowestKeys: string[],
+): CategoryTerm {
+  const words = splitIntoWords(wording);
+  const text = words.join(' ');
+  return {wording, text, words, keys, narrowestKeys, isKeyword: false};
 }

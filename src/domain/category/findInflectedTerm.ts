@@ -51,6 +51,11 @@ export function findInflectedTerm(
   return findExactTerm(words) ?? findTermByStems(stemPhrase(words));
 }
 
+/** Whether `word` is filler or generic, and so names no purchase by itself. */
+export function isNeutralWord(word: string): boolean {
+  return stemPhrase([word]).signature === '';
+}
+
 function findTermByStems({
   signature,
   genericGroups,

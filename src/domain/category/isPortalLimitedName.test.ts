@@ -26,7 +26,19 @@ describe('isPortalLimitedName', () => {
   });
 
   it.each([
+    'Рестораны за рубежом',
+    'Супермаркеты онлайн',
+    'Такси по выходным',
+    'Weekend dining',
+    'Подписка: Авиабилеты и Отели',
+  ])('detects the restriction in "%s"', name => {
+    expect(isPortalLimitedName(name)).toBe(true);
+  });
+
+  it.each([
     'Travel',
+    'Онлайн-кинотеатры',
+    'Groceries (in store and online)',
     'Cash back on air travel',
     'Pay TV',
     'App stores',

@@ -1,21 +1,28 @@
 import {
   findBundledMerchant,
   hasBundledMerchant,
+  isVerbatimSpelling,
 } from '../merchant/bundledMerchants';
 import {splitIntoWords} from '../text/normalizeText';
-import {findExactTerm} from './categoryTerms';
+import {type CategoryTerm, findExactTerm} from './categoryTerms';
 import {findInflectedTerm} from './findInflectedTerm';
 import {memoizeByName} from './memoizeByName';
 import {type Conjunct, parseConjuncts} from './parseConjuncts';
 import {hasPurchaseChannel, isPaymentMethod} from './purchaseChannels';
+import {hasRestriction} from './restrictions';
 import {type Phrase, splitCategoryName} from './splitCategoryName';
 import {ALL_PURCHASES_KEY} from './standardCategories';
+import {getSubcategory} from './subcategories';
 
 interface ParsedCategoryName {
   keys: readonly string[];
+  /** `keys`, with its subcategories in place of a category that is covered in part. */
+  narrowestKeys: readonly string[];
   /** The categories that the name rules out: fuel in "Всё, кроме АЗС". */
   excludedKeys: readonly string[];
   isPortalLimited: boolean;
+  /** Whether `keys` is empty because a shop or unknown words limit them: "Такси в аэропорт". */
+  isQualified: boolean;
 }
 
 /** Bounds the work on a pasted query. A category's name has 40 characters. */
@@ -23,15 +30,18 @@ const MAX_NAME_LENGTH = 200;
 
 const NO_CATEGORY: ParsedCategoryName = {
   keys: [],
+  narrowestKeys: [],
   excludedKeys: [],
   isPortalLimited: false,
+  isQualified: false,
 };
 
 /** Works out what a bank's category name covers. Results are cached. */
 export const parseCategoryName = memoizeByName((name): ParsedCategoryName => {
   const term = findExactTerm(splitIntoWords(name));
-  if (term) {
-    return {...NO_CATEGORY, keys: term.keys};
+  // "METRO" is the shop, and "Metro" is public transport.
+  if (term && !isVerbatimSpelling(name)) {
+    return {...NO_CATEGORY, keys: term.keys, narrowestKeys: term.narrowestKeys};
   }
   return name.length > MAX_NAME_LENGTH || findBundledMerchant(name)
     ? NO_CATEGORY
@@ -49,21 +59,24 @@ function parseCompoundName(name: string): ParsedCategoryName {
   const isPortalLimited =
     qualifiers.some(isChannelQualifier) ||
     unknownRemarks.some(hasPurchaseChannel) ||
-    hasChannelConjunct(conjuncts);
+    hasChannelConjunct(conjuncts) ||
+    isRestricted(conjuncts, remarks);
   if (
     !isPortalLimited &&
     (qualifiers.length > 0 || isShopLimited(conjuncts, unknownRemarks))
   ) {
-    return NO_CATEGORY;
+    return {...NO_CATEGORY, isQualified: true};
   }
 
   const canBeBaseRate =
     !isPortalLimited && unknownRemarks.length === 0 && conjuncts.length === 1;
   const excludedKeys = listExcludedKeys(exclusions, conjuncts);
-  const keys = listCoveredKeys(conjuncts).filter(key =>
+  const terms = listCoveredTerms(conjuncts);
+  const keys = [...new Set(terms.flatMap(term => term.keys))].filter(key =>
     key === ALL_PURCHASES_KEY ? canBeBaseRate : !excludedKeys.includes(key),
   );
-  return {keys, excludedKeys, isPortalLimited};
+  const narrowestKeys = keys.flatMap(key => narrowKey(key, terms));
+  return {...NO_CATEGORY, keys, narrowestKeys, excludedKeys, isPortalLimited};
 }
 
 /** "Via Instacart" reads like a channel, but names a shop. */
@@ -82,6 +95,16 @@ function hasChannelConjunct(conjuncts: Conjunct[]): boolean {
       !term &&
       hasPurchaseChannel(phrase) &&
       !(hasTerm && isPaymentMethod(phrase)),
+  );
+}
+
+/** "(online)" restricts a category; "(in store and online)" does not. */
+function isRestricted(conjuncts: Conjunct[], remarks: Phrase[]): boolean {
+  const hasRestrictingRemark =
+    remarks.length > 0 && remarks.every(hasRestriction);
+  return conjuncts.some(
+    ({term, qualifier = []}) =>
+      term && (hasRestrictingRemark || hasRestriction(qualifier)),
   );
 }
 
@@ -111,12 +134,17 @@ function listExcludedKeys(
     .filter(key => !namedKeys.includes(key));
 }
 
-function listCoveredKeys(conjuncts: Conjunct[]): string[] {
+function listCoveredTerms(conjuncts: Conjunct[]): CategoryTerm[] {
   const terms = conjuncts.flatMap(({term}) => term ?? []);
   // A keyword beside an unknown conjunct is part of a shop's name: "Coffee & Co".
   const isFullyKnown = terms.length === conjuncts.length;
-  const keys = terms
-    .filter(term => isFullyKnown || !term.isKeyword)
-    .flatMap(term => term.keys);
-  return [...new Set(keys)];
+  return terms.filter(term => isFullyKnown || !term.isKeyword);
+}
+
+/** The whole category absorbs its subcategories: "Restaurants and bars". */
+function narrowKey(categoryKey: string, terms: CategoryTerm[]): string[] {
+  const keys = new Set(terms.flatMap(term => term.narrowestKeys));
+  return keys.has(categoryKey)
+    ? [categoryKey]
+    : [...keys].filter(key => getSubcategory(key)?.categoryKey === categoryKey);
 }

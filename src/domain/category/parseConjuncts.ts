@@ -1,17 +1,20 @@
 import {type CategoryTerm, findExactTerm} from './categoryTerms';
 import {findInflectedTerm} from './findInflectedTerm';
 import {hasPurchaseChannel} from './purchaseChannels';
+import {isRestriction} from './restrictions';
 import type {Phrase} from './splitCategoryName';
 
 export interface Conjunct {
   phrase: Phrase;
   term?: CategoryTerm;
-  /** The words that narrow `term`, from their preposition on: "at Costco". */
+  /** The words that narrow `term`, such as "at Costco" or "abroad". */
   qualifier?: Phrase;
 }
 
 const QUALIFIER_PREPOSITION =
   /^(?:at|in|on|from|with|by|through|thru|via|using|в|во|на|по|за|с|со|от|из|при|через)$/;
+
+const RUSSIAN_ADJECTIVE = /(?:[иы][ейх]|ая|ое)$/;
 
 /** Finds the term of each of the `phrases` that one name lists. */
 export function parseConjuncts(phrases: Phrase[]): Conjunct[] {
@@ -33,7 +36,7 @@ function findEllipticalTerm(
   previous: Phrase = [],
   next: Phrase = [],
 ): CategoryTerm | undefined {
-  return [
+  const exactTerm = [
     ...['and', 'и'].flatMap(conjunction => [
       [...previous, conjunction, ...phrase],
       [...phrase, conjunction, ...next],
@@ -44,9 +47,21 @@ function findEllipticalTerm(
     .filter(words => words.length > phrase.length)
     .map(findExactTerm)
     .find(Boolean);
+  return exactTerm ?? findSharedAdjectiveTerm(phrase, previous);
 }
 
-/** Reads `phrase` as a term followed by a synonym or by a qualifier. */
+/** A shared adjective agrees with the first noun only: "детские товары и одежда". */
+function findSharedAdjectiveTerm(
+  phrase: Phrase,
+  previous: Phrase,
+): CategoryTerm | undefined {
+  const adjective = previous.at(-2) ?? '';
+  return phrase.length === 1 && RUSSIAN_ADJECTIVE.test(adjective)
+    ? findInflectedTerm([adjective, ...phrase])
+    : undefined;
+}
+
+/** Reads `phrase` as a term with a synonym or a qualifier. */
 function parseQualifiedConjunct(phrase: Phrase): Conjunct {
   for (const [index, word] of phrase.entries()) {
     const term = findInflectedTerm(phrase.slice(0, index));
@@ -58,7 +73,10 @@ function parseQualifiedConjunct(phrase: Phrase): Conjunct {
       return {phrase, term, qualifier: remainder};
     }
   }
-  return {phrase};
+  const term = findInflectedTerm(phrase.filter(word => !isRestriction(word)));
+  return term
+    ? {phrase, term, qualifier: phrase.filter(isRestriction)}
+    : {phrase};
 }
 
 /** Whether `phrase` only repeats `term`: "dining at restaurants", "кафе-бары". */

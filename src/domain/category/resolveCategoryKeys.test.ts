@@ -164,3 +164,7 @@ it.each(['Shopping', 'Orders', 'Заказы', 'Карта'])(
     expect(resolveCategoryKeys(name)).toEqual([]);
   },
 );
+
+it('applies a Russian adjective to the noun after the conjunction', () => {
+  expect(resolveCategoryKeys('Детские товары и одежда')).toEqual(['children']);
+});

@@ -7,3 +7,8 @@ import {parseCategoryName} from './parseCategoryName';
 export function resolveCategoryKeys(name: string): readonly string[] {
   return parseCategoryName(name).keys;
 }
+
+/** Like `resolveCategoryKeys`, but a narrow name gives its subcategory's key. */
+export function resolveNarrowestKeys(name: string): readonly string[] {
+  return parseCategoryName(name).narrowestKeys;
+}

@@ -6,7 +6,7 @@ export interface StandardCategory {
   name: Localized;
   /** A Material Design Icons name. */
   icon: string;
-  /** Other names that banks give the category. */
+  /** Other names that banks give the whole category. */
   synonyms: Localized<string[]>;
   /** Single purchases that a person types at the till, such as "haircut". */
   keywords: Localized<string[]>;

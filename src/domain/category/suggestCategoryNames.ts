@@ -1,5 +1,6 @@
 import type {Language} from '../text/language';
 import {splitIntoWords} from '../text/normalizeText';
+import {capitalizeText} from './capitalizeText';
 import {suggestCategoryIcon} from './categoryIcons';
 import {type CategoryTerm, getCategoryTerms} from './categoryTerms';
 import {getStandardCategory, STANDARD_CATEGORIES} from './standardCategories';
@@ -68,8 +69,4 @@ function findTermsByPrefix(prefix: string): CategoryTerm[] {
           Number(STANDARD_NAMES.has(a.wording)) ||
         a.text.length - b.text.length,
     );
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -9,7 +9,7 @@ export interface MccEntry {
   localizedDescription: Localized;
   /** The standard category under which banks typically count the code. */
   categoryKey: string;
-  /** Other categories whose typical code list has the code. Not for ranking cards. */
+  /** Other categories whose typical code list has the code. They never win for it. */
   secondaryCategoryKeys: readonly string[];
   isExcludedFromBaseRate: boolean;
   /** True for the code of a single airline, car rental firm or hotel chain. */
@@ -46,6 +46,7 @@ const UNNAMED_BRAND_DESCRIPTION: Localized = {
 
 let entries: MccEntry[] | undefined;
 let entryByCode: Map<string, MccEntry> | undefined;
+let mainCodeByKey: Map<string, string> | undefined;
 
 /** Returns the whole reference: most prominent first, brands last. */
 export function listMccEntries(): readonly MccEntry[] {
@@ -68,6 +69,16 @@ export function listMccEntriesByCategory(categoryKey: string): MccEntry[] {
       entry.categoryKey === categoryKey ||
       entry.secondaryCategoryKeys.includes(categoryKey),
   );
+}
+
+/** Returns the most prominent of the codes whose own key is `categoryKey`. */
+export function getMainMccCode(categoryKey: string): string | undefined {
+  mainCodeByKey ??= new Map(
+    [...listMccEntries()]
+      .reverse()
+      .map(entry => [entry.categoryKey, entry.code]),
+  );
+  return mainCodeByKey.get(categoryKey);
 }
 
 function buildEntries(): MccEntry[] {

@@ -20,6 +20,7 @@ export interface BundledMerchant {
 export const BUNDLED_MERCHANTS: readonly BundledMerchant[] = merchants;
 
 let merchantByKey: Map<string, BundledMerchant> | undefined;
+let verbatimSpellings: Set<string> | undefined;
 let mentionKeys: Set<string> | undefined;
 
 /** Returns the names and other spellings of `merchant`, each once. */
@@ -33,6 +34,14 @@ export function findBundledMerchant(text: string): BundledMerchant | undefined {
   return getSpellingKeys(text)
     .map(key => index.get(key))
     .find(Boolean);
+}
+
+/** Whether `text` is one of the bundled `spellings`, in the same case. */
+export function isVerbatimSpelling(text: string): boolean {
+  verbatimSpellings ??= new Set(
+    BUNDLED_MERCHANTS.flatMap(({spellings}) => spellings),
+  );
+  return verbatimSpellings.has(text.trim());
 }
 
 /** Whether `run` spells a bundled shop, in any inflection. */

@@ -1,8 +1,11 @@
 import type {Card} from '../card/card';
 import type {CashbackCategory} from '../category/category';
+import type {CategoryTerm} from '../category/categoryTerms';
+import {ALL_PURCHASES_KEY} from '../category/standardCategories';
 import {countMccChips} from '../mcc/mccList';
 import type {Merchant} from '../merchant/merchant';
 import {memoizeLastCall} from './memoizeLastCall';
+import {createCategoryKinds, type PurchaseKind} from './purchaseKind';
 import {
   createNameResolver,
   type NameResolver,
@@ -41,6 +44,39 @@ const getCachedIndex = memoizeLastCall(buildIndex);
 /** Indexes the categories whose card exists. Unchanged data is indexed once. */
 export function getCategoryIndex(data: RankingData): CategoryIndex {
   return getCachedIndex(data.cards, data.categories, data.merchants);
+}
+
+/** Returns the kinds that `terms` mean. A subcategory that no card has ranks as its category. */
+export function createTermKinds(
+  index: CategoryIndex,
+  terms: readonly CategoryTerm[],
+): PurchaseKind[] {
+  const kindIds = terms.flatMap(({keys, narrowestKeys}) =>
+    narrowestKeys.some(key => index.entriesByKindId.has(key))
+      ? narrowestKeys
+      : keys,
+  );
+  return createCategoryKinds([...new Set(kindIds)]);
+}
+
+/** Whether a card covers `kind`, wholly or in part. */
+export function hasCategory(index: CategoryIndex, kind: PurchaseKind): boolean {
+  return (
+    hasStandardCategory(index, kind) ||
+    index.entriesByKindId.has(kind.id) ||
+    index.entriesByPartlyCoveredId.has(kind.id)
+  );
+}
+
+/** Whether a card has the standard category or the subcategory of `kind`. */
+export function hasStandardCategory(
+  {baseRateEntries, entriesByKindId}: CategoryIndex,
+  {id, standardCategory, subcategoryKey}: PurchaseKind,
+): boolean {
+  return id === ALL_PURCHASES_KEY
+    ? baseRateEntries.length > 0
+    : entriesByKindId.has(standardCategory?.key ?? '') ||
+        entriesByKindId.has(subcategoryKey ?? '');
 }
 
 function buildIndex(

@@ -7,6 +7,7 @@ import {
   matchRelatedKeys,
   matchWholeWords,
 } from './matchCategories';
+import {mergeUmbrellaMatches} from './mergeUmbrellaMatches';
 import type {Target} from './purchaseKind';
 
 /** Each list has a card once, highest percent first. */
@@ -73,7 +74,10 @@ function matchTarget(
   {kinds, nameText, isTerm = false}: Target,
 ) {
   const matchesByKind = kinds.map(kind => matchKind(index, kind));
-  const kindMatches = matchesByKind.flat();
+  const kindMatches =
+    isTerm && kinds.length > 1
+      ? mergeUmbrellaMatches(kinds, matchesByKind)
+      : matchesByKind.flat();
   const nameMatches = nameText ? matchWholeWords(index, nameText, isTerm) : [];
   const direct = kindMatches.concat(subtractMatches(nameMatches, kindMatches));
   const {listed, unlisted} = splitActiveMatches(direct.filter(isActive));
@@ -96,7 +100,8 @@ function splitActiveMatches(active: readonly Match[]) {
     return {listed: active, unlisted: []};
   }
   const unlisted = active.filter(
-    ({matchReason}) => matchReason === 'typicalForCode',
+    ({matchReason}) =>
+      matchReason === 'typicalForCode' || matchReason === 'narrowerCategory',
   );
   return {listed: subtractMatches(active, unlisted), unlisted};
 }

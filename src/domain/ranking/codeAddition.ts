@@ -1,5 +1,5 @@
 import type {CashbackCategory} from '../category/category';
-import {resolveCategoryKeys} from '../category/resolveCategoryKeys';
+import {resolveNarrowestKeys} from '../category/resolveCategoryKeys';
 import {getTypicalMccList} from '../mcc/getTypicalMccList';
 import {
   countMccChips,
@@ -44,7 +44,7 @@ export function planCodeAddition(
   const mccList = mergeMccLists(category, {mccCodes: [code], mccRanges: []});
   const typicalMccList = mergeMccLists(
     mccList,
-    getTypicalMccList(resolveCategoryKeys(category.name)),
+    getTypicalMccList(resolveNarrowestKeys(category.name)),
   );
   const isNarrowing =
     countMccChips(category) === 0 && countMccCodes(typicalMccList) > 1;

@@ -3,12 +3,15 @@ import {memoizeByName} from '../category/memoizeByName';
 import type {Language} from '../text/language';
 import type {PurchaseKind} from './purchaseKind';
 import {getSearchText} from './resolveName';
-import {hasWordPrefix} from './searchTermKeys';
+import {hasWordPrefix} from './searchTerms';
 
 /** Shortest first. */
 const listTermsByKey = memoizeByName(key =>
   getCategoryTerms()
-    .filter(({keys}) => keys.includes(key))
+    .filter(
+      ({keys, narrowestKeys}) =>
+        keys.includes(key) || narrowestKeys.includes(key),
+    )
     .sort((first, second) => first.text.length - second.text.length),
 );
 

@@ -18,8 +18,12 @@ export type MatchReason =
   | 'matchesName'
   /** Its name contains the query, but means another kind of purchase. */
   | 'similarName'
+  /** It pays for only a part of what was queried: Bakeries for "groceries". */
+  | 'narrowerCategory'
   /** Some banks count the purchase under this category. */
   | 'relatedCategory'
+  /** It is related, and lists the main code of the queried category. */
+  | 'listsUsualCode'
   | 'baseRate'
   /** It is a base rate, which the queried code rarely earns. */
   | 'excludedFromBaseRate';
@@ -34,6 +38,7 @@ export interface Match {
 const UNCERTAIN_REASONS: ReadonlySet<MatchReason> = new Set([
   'codeNotListed',
   'similarName',
+  'narrowerCategory',
   'relatedCategory',
   'excludedFromBaseRate',
 ]);

@@ -1,3 +1,4 @@
+import {getMainMccCode} from '../mcc/mccEntries';
 import {includesMccCode} from '../mcc/mccList';
 import type {CategoryIndex, IndexEntry} from './categoryIndex';
 import type {Match, MatchReason} from './match';
@@ -7,7 +8,7 @@ import type {PurchaseKind} from './purchaseKind';
 export function matchKind(index: CategoryIndex, kind: PurchaseKind): Match[] {
   switch (kind.type) {
     case 'category':
-      return createMatches(getEntries(index, kind.id), 'sameCategory');
+      return matchKey(index, kind, 'sameCategory');
     case 'name':
       return createMatches(getEntries(index, kind.id), 'matchesName');
     case 'code':
@@ -17,17 +18,34 @@ export function matchKind(index: CategoryIndex, kind: PurchaseKind): Match[] {
   }
 }
 
+/** Returns the categories under which only some banks count `kind`. */
 export function matchRelatedKeys(
   index: CategoryIndex,
   kind: PurchaseKind,
 ): Match[] {
-  const entries = (kind.standardCategory?.relatedCategoryKeys ?? [])
-    .flatMap(key => getEntries(index, key))
+  const {standardCategory, mccCode, mccEntry} = kind;
+  if (!standardCategory) {
+    return [];
+  }
+  const entries = standardCategory.relatedCategoryKeys
+    .concat(mccEntry?.secondaryCategoryKeys ?? [])
+    .flatMap(key => [
+      ...getEntries(index, key),
+      ...getPartialEntries(index, key),
+    ])
     .filter(entry => !isRuledOut(kind, entry));
-  return createMatches(entries, 'relatedCategory', kind.mccCode);
+  const usualCode = mccCode === null && getMainMccCode(standardCategory.key);
+  return createMatches(entries, 'relatedCategory', mccCode).map(match =>
+    usualCode && includesMccCode(match.category, usualCode)
+      ? {...match, matchReason: 'listsUsualCode'}
+      : match,
+  );
 }
 
-/** Returns the categories whose name contains `searchText` as whole words, except merchants' offers. */
+/**
+ * Returns the categories whose name contains `searchText` as whole words,
+ * except merchants' offers.
+ */
 export function matchWholeWords(
   index: CategoryIndex,
   searchText: string,
@@ -72,22 +90,14 @@ function matchMerchant(index: CategoryIndex, kind: PurchaseKind): Match[] {
   return [
     ...createMatches(getEntries(index, id), 'namesMerchant', mccCode),
     ...matchCodeOrKey(index, kind),
-    ...createMatches(
-      index.entriesByPartlyCoveredId.get(id) ?? [],
-      'similarName',
-    ),
+    ...createMatches(getPartialEntries(index, id), 'similarName'),
   ];
 }
 
 function matchCodeOrKey(index: CategoryIndex, kind: PurchaseKind): Match[] {
-  const {standardCategory, mccCode} = kind;
-  const keyEntries = standardCategory
-    ? getEntries(index, standardCategory.key).filter(
-        entry => !isRuledOut(kind, entry),
-      )
-    : [];
+  const {mccCode} = kind;
   if (mccCode === null) {
-    return createMatches(keyEntries, 'typicalForMerchant');
+    return matchKey(index, kind, 'typicalForMerchant');
   }
   const listingEntries = index.entriesWithCodes.filter(
     entry =>
@@ -97,12 +107,40 @@ function matchCodeOrKey(index: CategoryIndex, kind: PurchaseKind): Match[] {
   const isListed = listingEntries.some(
     ({category}) => category.status === 'active',
   );
-  const fallbackEntries = keyEntries.filter(({category, hasCodes}) =>
-    isListed ? !hasCodes : !includesMccCode(category, mccCode),
+  const fallbackMatches = matchKey(index, kind, 'typicalForCode').filter(
+    ({category, matchReason}) =>
+      matchReason === 'codeNotListed'
+        ? !isListed
+        : !includesMccCode(category, mccCode),
+  );
+  return [...createMatches(listingEntries, 'listsCode'), ...fallbackMatches];
+}
+
+/**
+ * The category and the subcategory of `kind` get `reason`; the other
+ * subcategories are narrower.
+ */
+function matchKey(
+  index: CategoryIndex,
+  kind: PurchaseKind,
+  reason: MatchReason,
+): Match[] {
+  const {standardCategory, subcategoryKey, mccCode} = kind;
+  if (!standardCategory) {
+    return [];
+  }
+  const subcategoryEntries = subcategoryKey
+    ? getEntries(index, subcategoryKey)
+    : [];
+  const coveringEntries = getEntries(index, standardCategory.key)
+    .concat(subcategoryEntries)
+    .filter(entry => !isRuledOut(kind, entry));
+  const narrowerEntries = getPartialEntries(index, standardCategory.key).filter(
+    entry => !subcategoryEntries.includes(entry),
   );
   return [
-    ...createMatches(listingEntries, 'listsCode'),
-    ...createMatches(fallbackEntries, 'typicalForCode', mccCode),
+    ...createMatches(coveringEntries, reason, mccCode),
+    ...createMatches(narrowerEntries, 'narrowerCategory', mccCode),
   ];
 }
 
@@ -121,6 +159,10 @@ function isForOtherMerchants({id}: PurchaseKind, {name}: IndexEntry): boolean {
 
 function getEntries(index: CategoryIndex, kindId: string): IndexEntry[] {
   return index.entriesByKindId.get(kindId) ?? [];
+}
+
+function getPartialEntries(index: CategoryIndex, kindId: string): IndexEntry[] {
+  return index.entriesByPartlyCoveredId.get(kindId) ?? [];
 }
 
 /** An entry whose own list omits `mccCode` gets 'codeNotListed' in place of `reason`. */

@@ -2,17 +2,20 @@ import {
   getStandardCategory,
   type StandardCategory,
 } from '../category/standardCategories';
+import {findSubcategoryKey, getSubcategory} from '../category/subcategories';
 import {getMccEntry, type MccEntry} from '../mcc/mccEntries';
 import type {KnownMerchant} from '../merchant/merchantIndex';
 import type {Localized} from '../text/language';
 
 interface BaseKind {
-  /** Equal for the same kind. A standard category's `id` is its key. */
+  /** Equal for the same kind. A category's or subcategory's `id` is its key. */
   id: string;
   /** A query for exactly this kind. */
   name: Localized;
   /** The category that such a purchase typically falls into. */
   standardCategory: StandardCategory | null;
+  /** The subcategory that it falls into, such as coffee shops for Starbucks. */
+  subcategoryKey: string | null;
   mccCode: string | null;
   /** Null without `mccCode`, and for a code that is not in the reference. */
   mccEntry: MccEntry | null;
@@ -37,17 +40,25 @@ export interface Target {
   completions?: readonly PurchaseKind[];
 }
 
+/** `keys` are those of standard categories or subcategories. */
 export function createCategoryKinds(keys: readonly string[]): PurchaseKind[] {
-  return keys
-    .flatMap(key => getStandardCategory(key) ?? [])
-    .map(standardCategory => ({
+  return keys.flatMap(key => createCategoryKind(key) ?? []);
+}
+
+function createCategoryKind(key: string): PurchaseKind | undefined {
+  const subcategory = getSubcategory(key);
+  const standardCategory = getStandardCategory(subcategory?.categoryKey ?? key);
+  return (
+    standardCategory && {
       type: 'category',
-      id: standardCategory.key,
-      name: standardCategory.name,
+      id: key,
+      name: (subcategory ?? standardCategory).name,
       standardCategory,
+      subcategoryKey: subcategory?.key ?? null,
       mccCode: null,
       mccEntry: null,
-    }));
+    }
+  );
 }
 
 export function createCodeKind(mccCode: string): PurchaseKind {
@@ -58,13 +69,14 @@ export function createCodeKind(mccCode: string): PurchaseKind {
     name: {en: mccCode, ru: mccCode},
     standardCategory:
       (mccEntry && getStandardCategory(mccEntry.categoryKey)) ?? null,
+    subcategoryKey: findSubcategoryKey(mccCode) ?? null,
     mccCode,
     mccEntry,
   };
 }
 
 export function createMerchantKind(merchant: KnownMerchant): PurchaseKind {
-  const {name, mccCode, categoryKey} = merchant;
+  const {name, spellings, mccCode, categoryKey} = merchant;
   const mccEntry = mccCode === null ? null : (getMccEntry(mccCode) ?? null);
   return {
     type: 'merchant',
@@ -72,6 +84,10 @@ export function createMerchantKind(merchant: KnownMerchant): PurchaseKind {
     name,
     standardCategory:
       getStandardCategory(mccEntry?.categoryKey ?? categoryKey) ?? null,
+    subcategoryKey:
+      spellings.map(findSubcategoryKey).find(Boolean) ??
+      findSubcategoryKey(mccCode ?? '') ??
+      null,
     mccCode,
     mccEntry,
     merchant,
@@ -84,6 +100,7 @@ export function createNameKind(name: string, searchText: string): PurchaseKind {
     id: `name:${searchText}`,
     name: {en: name, ru: name},
     standardCategory: null,
+    subcategoryKey: null,
     mccCode: null,
     mccEntry: null,
   };

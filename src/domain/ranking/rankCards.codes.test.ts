@@ -136,3 +136,14 @@ it('never picks a base rate whose own list omits the code', () => {
   ]);
   expect(bestMatch).toBeNull();
 });
+
+it.each([
+  ['5815', 'Streaming'],
+  ['4899', 'Streaming'],
+  ['7999', 'Самокаты'],
+])('says that %s may also count as %j, which shares it', (code, name) => {
+  expect(rankRows(code, [['A', name, 5]])).toMatchObject({
+    possibleMatches: [{matchReason: 'relatedCategory'}],
+    hasNoCategory: false,
+  });
+});

@@ -140,3 +140,19 @@ it('sees a category added to the same array', () => {
   categories.push(...buildCategories([['B', 'Taxi', 5]]));
   expect(rankCards(input).bestMatch?.card.name).toBe('B');
 });
+
+it.each([
+  ['fast food', 'Кафе и рестораны', '5814'],
+  ['kfc', 'Кафе и рестораны', '5814'],
+  ['duty free', 'Супермаркеты', '5309'],
+])(
+  'says for %j that the related %j lists the usual code',
+  (query, name, code) => {
+    expect(rankRows(query, [['A', name, 5, {mccCodes: [code]}]])).toMatchObject(
+      {
+        bestMatch: null,
+        possibleMatches: [{matchReason: 'listsUsualCode'}],
+      },
+    );
+  },
+);

@@ -20,6 +20,8 @@ describe("a merchant's own offer", () => {
     ['Перекрёсток', 'Кешбэк в Перекрёстке'],
     ['Whole Foods', 'Amazon and Whole Foods'],
     ['Target', 'Gas and Target'],
+    ['Walmart', 'Walmart.com purchases'],
+    ['metro', 'METRO'],
   ])('wins at %j when named %j', (query, name) => {
     expect(rankRows(query, [['A', name, 5]]).bestMatch?.matchReason).toBe(
       'namesMerchant',
@@ -33,6 +35,7 @@ describe("a merchant's own offer", () => {
     ['аптека', 'Аптека Ригла'],
     ['такси', 'Яндекс Такси'],
     ['Uber', 'Uber Eats'],
+    ['bus', 'METRO'],
   ])('is not ranked for %j when named %j', (query, name) => {
     expect(rankRows(query, [['A', name, 10]]).matches).toEqual([]);
   });
@@ -45,6 +48,8 @@ describe("a merchant's own offer", () => {
     ['Costco', 'Gas at Costco'],
     ['Дикси', 'Дикси Доставка'],
     ['Tesco', 'Tesco online'],
+    ['Ozon', 'Ozon fresh'],
+    ['Магнит', 'Магнит Маркет'],
   ])(
     'is listed but not best for %j when it covers only a part, as %j does',
     (query, name) => {
@@ -87,6 +92,9 @@ it.each(['Groceries except Tesco', 'Everything except Tesco'])(
 it.each([
   ['walm', 'Groceries except Walmart'],
   ['costc', 'Gas at Costco'],
+  ['апт', 'Аптека Вита'],
+  ['такс', 'Яндекс Такси'],
+  ['food', 'Whole Foods'],
 ])('does not pick, for the partly typed %j, %j', (query, name) => {
   expect(rankRows(query, [['A', name, 5]]).bestMatch).toBeNull();
 });

@@ -35,6 +35,7 @@ describe('a standard term', () => {
     ['coffee', 'Tasty Coffee'],
     ['заправки', 'Альфа-Заправки'],
     ['gas', 'Gas at Costco'],
+    ['такси', 'Такси в аэропорт'],
   ])('%j never picks %j', (query, name) => {
     expect(rankRows(query, [['A', name, 5]]).bestMatch).toBeNull();
   });

@@ -1,5 +1,4 @@
 import {findExactTerm} from '../category/categoryTerms';
-import {findInflectedTerm} from '../category/findInflectedTerm';
 import {memoizeByName} from '../category/memoizeByName';
 import {parseCategoryName} from '../category/parseCategoryName';
 import {
@@ -15,6 +14,7 @@ import {
   searchMerchants,
 } from '../merchant/searchMerchants';
 import {normalizeText, splitIntoWords} from '../text/normalizeText';
+import {isNarrowerThan, isSubBrandOf} from './merchantLimits';
 import {
   createCategoryKinds,
   createMerchantKind,
@@ -24,9 +24,6 @@ import {
 
 /** A capitalised word after the first, as in "Аптека Вита". */
 const PROPER_NOUN = /\P{L}\p{Lu}/u;
-
-/** Words that limit a merchant's offer to orders placed outside its shops. */
-const REMOTE_ORDER_WORD = /^(?:online|delivery|онлайн|доставк.)$/;
 
 /** The letters that a word keeps in every case: "Лента", "в Ленте". */
 const UNINFLECTED_PREFIX_LENGTH = 3;
@@ -38,9 +35,14 @@ export interface ResolvedName {
   words: readonly string[];
   /** The standard categories and merchants covered, or else the name itself. */
   kinds: readonly PurchaseKind[];
+  /**
+   * What the text means as a query, where unknown words may follow a merchant:
+   * "TESCO 4021 LEEDS".
+   */
+  mentionedKinds: readonly PurchaseKind[];
   /** The ids of the kinds that the name rules out: fuel in "All except fuel". */
   excludedIds: readonly string[];
-  /** The ids of the merchants that it covers only in part: "Gas at Costco". */
+  /** The ids of the kinds that it covers only in part: "Gas at Costco", "Bakeries". */
   partlyCoveredIds: readonly string[];
   isBaseRate: boolean;
   /** Whether the name covers particular merchants and nothing else. */
@@ -48,6 +50,9 @@ export interface ResolvedName {
   /** Whether the name has no known meaning and does not look like a merchant's. */
   isFreeText: boolean;
 }
+
+type Coverage = Pick<ResolvedName, 'kinds'> &
+  Partial<Pick<ResolvedName, 'mentionedKinds' | 'partlyCoveredIds'>>;
 
 export interface NameResolver {
   /** The saved merchants. Searches are cached on this array's identity. */
@@ -79,39 +84,61 @@ function resolveName(
   merchants: readonly Merchant[],
 ): ResolvedName {
   const searchText = getSearchText(name);
-  const {kinds, partlyCoveredIds} = resolveCoverage(name, merchants);
+  const {
+    kinds,
+    mentionedKinds = kinds,
+    partlyCoveredIds = [],
+  } = resolveCoverage(name, merchants);
+  const {keys, narrowestKeys, isQualified} = parseCategoryName(name);
   const isKnown = kinds.length > 0;
   return {
     searchText,
     includedText: removeExclusions(searchText),
     words: searchText.split(' '),
     kinds: isKnown ? kinds : [createNameKind(name, searchText)],
+    mentionedKinds,
     excludedIds: listExcludedIds(name, merchants),
-    partlyCoveredIds,
+    partlyCoveredIds: [
+      ...partlyCoveredIds,
+      ...keys.filter(key => !narrowestKeys.includes(key)),
+    ],
     isBaseRate: kinds.some(({id}) => id === ALL_PURCHASES_KEY),
     isMerchantOffer: isKnown && kinds.every(({type}) => type === 'merchant'),
     isFreeText:
-      !isKnown && partlyCoveredIds.length === 0 && !PROPER_NOUN.test(name),
+      !isKnown &&
+      !isQualified &&
+      partlyCoveredIds.length === 0 &&
+      !PROPER_NOUN.test(name),
   };
 }
 
 function resolveCoverage(
   name: string,
   merchants: readonly Merchant[],
-): Pick<ResolvedName, 'kinds' | 'partlyCoveredIds'> {
-  const categoryKinds = createCategoryKinds(parseCategoryName(name).keys);
-  if (findExactTerm(splitIntoWords(name))) {
-    return {kinds: categoryKinds, partlyCoveredIds: []};
+): Coverage {
+  const categoryKinds = createCategoryKinds(
+    parseCategoryName(name).narrowestKeys,
+  );
+  if (categoryKinds.length > 0 && findExactTerm(splitIntoWords(name))) {
+    return {kinds: categoryKinds};
   }
   const merchant = findMerchant(name, merchants);
   if (merchant) {
-    return {kinds: [createMerchantKind(merchant)], partlyCoveredIds: []};
+    return {kinds: [createMerchantKind(merchant)]};
   }
   const namedMerchants = listNamedMerchants(name, merchants);
+  if (namedMerchants.length === 0) {
+    return {kinds: categoryKinds};
+  }
   const merchantKinds = namedMerchants.map(createMerchantKind);
-  return namedMerchants.length > 0 && isNarrowerThan(name, namedMerchants)
-    ? {kinds: categoryKinds, partlyCoveredIds: merchantKinds.map(({id}) => id)}
-    : {kinds: [...categoryKinds, ...merchantKinds], partlyCoveredIds: []};
+  const partlyCoveredIds = merchantKinds.map(({id}) => id);
+  if (isNarrowerThan(name, namedMerchants)) {
+    return {kinds: categoryKinds, partlyCoveredIds};
+  }
+  const mentionedKinds = [...categoryKinds, ...merchantKinds];
+  return isSubBrandOf(name, namedMerchants)
+    ? {kinds: categoryKinds, mentionedKinds, partlyCoveredIds}
+    : {kinds: mentionedKinds};
 }
 
 function listExcludedIds(
@@ -133,31 +160,5 @@ function listNamedMerchants(
   );
   return [...new Set(candidates)].filter(candidate =>
     isMerchantNamedBy(candidate, text),
-  );
-}
-
-/** Whether `name` covers only some purchases at `merchants`, by channel or by category. */
-function isNarrowerThan(
-  name: string,
-  merchants: readonly KnownMerchant[],
-): boolean {
-  const {keys, isPortalLimited} = parseCategoryName(name);
-  const coveredKeys = [
-    ...keys,
-    ...merchants.map(({categoryKey}) => categoryKey),
-    ALL_PURCHASES_KEY,
-  ];
-  const merchantWords = merchants
-    .flatMap(({spellings}) => spellings)
-    .flatMap(splitIntoWords);
-  const otherWords = splitIntoWords(name).filter(
-    word => !merchantWords.includes(word),
-  );
-  return (
-    isPortalLimited ||
-    otherWords.some(word => REMOTE_ORDER_WORD.test(word)) ||
-    otherWords
-      .flatMap(word => findInflectedTerm([word]) ?? [])
-      .some(term => !term.keys.some(key => coveredKeys.includes(key)))
   );
 }

@@ -1,10 +1,14 @@
+import type {CategoryTerm} from '../category/categoryTerms';
 import {findInflectedTerm} from '../category/findInflectedTerm';
-import {ALL_PURCHASES_KEY} from '../category/standardCategories';
 import {searchMerchants} from '../merchant/searchMerchants';
 import {LANGUAGES} from '../text/language';
-import type {CategoryIndex} from './categoryIndex';
 import {
-  createCategoryKinds,
+  type CategoryIndex,
+  createTermKinds,
+  hasCategory,
+  hasStandardCategory,
+} from './categoryIndex';
+import {
   createMerchantKind,
   isSavedMerchant,
   type PurchaseKind,
@@ -13,9 +17,9 @@ import {
 } from './purchaseKind';
 import {
   hasWordPrefix,
-  searchKeysByPrefix,
-  searchKeysBySubstring,
-} from './searchTermKeys';
+  searchTermsByPrefix,
+  searchTermsBySubstring,
+} from './searchTerms';
 
 /** Resolves search text that equals no term, merchant or category name. */
 export function resolvePartialText(
@@ -26,13 +30,13 @@ export function resolvePartialText(
     createMerchantKind,
   );
   const savedKinds = merchantKinds.filter(isSavedMerchant);
-  const keys = searchKeysByPrefix(searchText);
-  const nameKinds = searchNameKinds(index, keys, text =>
+  const prefixTerms = searchTermsByPrefix(searchText);
+  const standardKinds = createTermKinds(index, prefixTerms);
+  const nameKinds = searchNameKinds(index, standardKinds, text =>
     hasWordPrefix(text, searchText),
   );
-  const termKinds = createCategoryKinds(
-    findInflectedTerm(searchText.split(' '))?.keys ?? [],
-  );
+  const term = findInflectedTerm(searchText.split(' '));
+  const termKinds = createTermKinds(index, term ? [term] : []);
   // "hotel" is a whole word, but "tax" may be on its way to the user's Taxi.
   const isTerm =
     savedKinds.length === 0 &&
@@ -41,16 +45,22 @@ export function resolvePartialText(
     return {kinds: termKinds, isTerm, nameText: searchText};
   }
 
-  const categoryKinds = [...nameKinds, ...createCategoryKinds([...keys])];
+  const categoryKinds = [...nameKinds, ...standardKinds];
   const prefixKinds = [...categoryKinds, ...merchantKinds];
   // "caf" is likelier the user's Cafes than any bundled merchant.
   const likelyKinds = nameKinds.some(({type}) => type === 'category')
     ? categoryKinds
     : prefixKinds;
+  const isGeneral = hasGeneralMatch(
+    index,
+    prefixTerms,
+    nameKinds.concat(merchantKinds),
+  );
+  const extraKinds = isGeneral ? [] : standardKinds;
   const kinds =
     savedKinds.length > 0
       ? addOtherKinds(savedKinds, [...termKinds, ...nameKinds])
-      : selectMatchedKinds(index, searchText, likelyKinds);
+      : selectMatchedKinds(index, searchText, likelyKinds).concat(extraKinds);
   return {
     kinds: removeEquivalentKinds(index, kinds),
     completions: removeDuplicateKinds([
@@ -93,59 +103,68 @@ function selectMatchedKinds(
   const kinds = [...searchSubstringKinds(index, searchText), ...prefixKinds];
   return kinds.length > 0
     ? kinds
-    : index.resolveName(searchText).kinds.filter(({type}) => type !== 'name');
+    : index.resolveName(searchText).mentionedKinds;
+}
+
+/**
+ * Whether a card has the standard category of one of `terms` or `kinds`. If none
+ * has, the standard meanings stay candidates, so that "апт" is not given to
+ * "Аптека Вита", nor "trav" to a small part of Travel.
+ */
+function hasGeneralMatch(
+  index: CategoryIndex,
+  terms: readonly CategoryTerm[],
+  kinds: readonly PurchaseKind[],
+): boolean {
+  const singleKeyTerms = terms.filter(({keys}) => keys.length === 1);
+  return [...kinds, ...createTermKinds(index, singleKeyTerms)].some(kind =>
+    hasStandardCategory(index, kind),
+  );
 }
 
 function searchSubstringKinds(
   index: CategoryIndex,
   searchText: string,
 ): PurchaseKind[] {
-  const keys = searchKeysBySubstring(searchText);
+  const kinds = createTermKinds(index, searchTermsBySubstring(searchText));
   return [
-    ...searchNameKinds(index, keys, text => text.includes(searchText)),
-    ...createCategoryKinds([...keys]).filter(kind => hasCategory(index, kind)),
+    ...searchNameKinds(index, kinds, text => text.includes(searchText)),
+    ...kinds.filter(kind => hasCategory(index, kind)),
   ];
 }
 
 /**
- * Returns the kinds of the category names that satisfy `isMatch`. `termKeys`
- * tell which part of a name such as "Taxi and car sharing" is meant.
+ * Returns the kinds of the category names that satisfy `isMatch`.
+ * `standardKinds` tell which part of a name such as "Taxi and car sharing" is meant.
  */
 function searchNameKinds(
   index: CategoryIndex,
-  termKeys: ReadonlySet<string>,
+  standardKinds: readonly PurchaseKind[],
   isMatch: (searchText: string) => boolean,
 ): PurchaseKind[] {
+  const standardIds = new Set(standardKinds.map(({id}) => id));
   return [...index.nameBySearchText.values()]
     .filter(({includedText}) => isMatch(includedText))
     .flatMap(({kinds}) => {
-      const termKinds = kinds.filter(({id}) => termKeys.has(id));
+      const termKinds = kinds.filter(({id}) => standardIds.has(id));
       return termKinds.length > 0 ? termKinds : kinds;
     });
 }
 
-/** Merchants without a code or an offer rank as their category does, so one is enough. */
+/**
+ * Merchants without a code, an offer or a card's subcategory rank as their
+ * category does, so one is enough.
+ */
 function removeEquivalentKinds(
   index: CategoryIndex,
   kinds: readonly PurchaseKind[],
 ): PurchaseKind[] {
-  return removeDuplicateKinds(kinds, ({id, mccCode, standardCategory}) =>
-    index.entriesByKindId.has(id)
-      ? id
-      : (mccCode ?? standardCategory?.key ?? id),
-  );
-}
-
-function hasCategory(
-  index: CategoryIndex,
-  {id, standardCategory}: PurchaseKind,
-): boolean {
-  if (id === ALL_PURCHASES_KEY) {
-    return index.baseRateEntries.length > 0;
-  }
-  return (
-    index.entriesByKindId.has(id) ||
-    index.entriesByKindId.has(standardCategory?.key ?? id) ||
-    index.entriesByPartlyCoveredId.has(id)
+  return removeDuplicateKinds(
+    kinds,
+    ({id, subcategoryKey, mccCode, standardCategory}) =>
+      [id, subcategoryKey].find(key => key && index.entriesByKindId.has(key)) ??
+      mccCode ??
+      standardCategory?.key ??
+      id,
   );
 }

@@ -1,13 +1,8 @@
 import {findExactTerm} from '../category/categoryTerms';
 import {findMerchant} from '../merchant/searchMerchants';
 import {splitIntoWords} from '../text/normalizeText';
-import type {CategoryIndex} from './categoryIndex';
-import {
-  createCategoryKinds,
-  createCodeKind,
-  createMerchantKind,
-  type Target,
-} from './purchaseKind';
+import {type CategoryIndex, createTermKinds} from './categoryIndex';
+import {createCodeKind, createMerchantKind, type Target} from './purchaseKind';
 import {getSearchText} from './resolveName';
 import {resolvePartialText} from './resolvePartialText';
 
@@ -40,11 +35,11 @@ function resolveExactText(
   searchText: string,
 ): Target | null {
   const term = findExactTerm(searchText.split(' '));
-  if (term) {
-    const kinds = createCategoryKinds(term.keys);
+  const name = index.nameBySearchText.get(searchText);
+  if (term && !name?.isMerchantOffer) {
+    const kinds = createTermKinds(index, [term]);
     return {kinds, isTerm: true, nameText: searchText};
   }
-  const name = index.nameBySearchText.get(searchText);
   if (name) {
     const {kinds} = name;
     return {

@@ -8,7 +8,7 @@ import {
 import {createCategoryKinds, type PurchaseKind} from './purchaseKind';
 import {createNameResolver} from './resolveName';
 
-/** The estimated share of a category's spending that one merchant or portal gets. */
+/** The estimated share of a category's spending that one merchant, subcategory or portal gets. */
 const LIMITED_OFFER_SHARE = 0.1;
 
 /** An unrecognised name is usually one merchant, so it weighs less than any category. */
@@ -108,16 +108,12 @@ function listAllSegments(): SpendingSegment[] {
   ];
 }
 
-function createSegment({
-  id,
-  type,
-  standardCategory,
-}: PurchaseKind): SpendingSegment {
+function createSegment({id, standardCategory}: PurchaseKind): SpendingSegment {
   if (!standardCategory) {
     return {...UNCATEGORIZED_SEGMENT, id, rateIds: [id, ALL_PURCHASES_KEY]};
   }
   const {key, spendingTier} = standardCategory;
-  const share = type === 'merchant' ? LIMITED_OFFER_SHARE : 1;
+  const share = id === key ? 1 : LIMITED_OFFER_SHARE;
   return {
     id,
     rateIds: [id, key, ALL_PURCHASES_KEY],
