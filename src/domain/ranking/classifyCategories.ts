@@ -78,8 +78,10 @@ function matchTarget(
     isTerm && kinds.length > 1
       ? mergeUmbrellaMatches(kinds, matchesByKind)
       : matchesByKind.flat();
-  const nameMatches = nameText ? matchWholeWords(index, nameText, isTerm) : [];
-  const direct = kindMatches.concat(subtractMatches(nameMatches, kindMatches));
+  const nameMatches = nameText
+    ? subtractMatches(matchWholeWords(index, nameText, isTerm), kindMatches)
+    : [];
+  const direct = kindMatches.concat(nameMatches);
   const {listed, unlisted} = splitActiveMatches(direct.filter(isActive));
   const allBase = matchBaseRates(index, kinds);
   const isAmbiguous = !isTerm && hasDifferentWinners(matchesByKind);
@@ -122,10 +124,10 @@ function excludeOutpaid(
 }
 
 function hasDifferentWinners(matchesByKind: readonly Match[][]): boolean {
-  return (
-    matchesByKind.length > 1 &&
-    new Set(matchesByKind.map(matches => findBestMatch(matches)?.category))
-      .size > 1
+  const [firstMatches = [], ...otherMatches] = matchesByKind;
+  const winner = findBestMatch(firstMatches)?.category;
+  return otherMatches.some(
+    matches => findBestMatch(matches)?.category !== winner,
   );
 }
 

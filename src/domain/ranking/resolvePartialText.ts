@@ -116,9 +116,15 @@ function hasGeneralMatch(
   terms: readonly CategoryTerm[],
   kinds: readonly PurchaseKind[],
 ): boolean {
-  const singleKeyTerms = terms.filter(({keys}) => keys.length === 1);
-  return [...kinds, ...createTermKinds(index, singleKeyTerms)].some(kind =>
-    hasStandardCategory(index, kind),
+  function isOnCard(kind: PurchaseKind): boolean {
+    return hasStandardCategory(index, kind);
+  }
+  return (
+    kinds.some(isOnCard) ||
+    createTermKinds(
+      index,
+      terms.filter(({keys}) => keys.length === 1),
+    ).some(isOnCard)
   );
 }
 

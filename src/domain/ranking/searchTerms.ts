@@ -35,5 +35,8 @@ export function searchTermsBySubstring(searchText: string): CategoryTerm[] {
 }
 
 export function hasWordPrefix(text: string, prefix: string): boolean {
-  return text.includes(prefix) && ` ${text}`.includes(` ${prefix}`);
+  return (
+    text.includes(prefix) &&
+    (text.startsWith(prefix) || text.includes(` ${prefix}`))
+  );
 }
