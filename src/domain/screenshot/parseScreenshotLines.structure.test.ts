@@ -28,6 +28,7 @@ describe('one line', () => {
     'Restaurants and Drug Stores 5%',
     'Earn 5% on Gyms and fitness clubs',
     'Earn 5% at Smith and Jones',
+    '5% Такси · +2% за подписку',
     'Кешбэк 5% на кафе и рестораны',
   ])('gives one row for %p', line => {
     expect(listSelectedRows([line])).toHaveLength(1);

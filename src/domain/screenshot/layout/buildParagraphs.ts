@@ -86,13 +86,19 @@ function isContinuation(
   }
   return (
     fontSizeRatio >= MIN_FONT_SIZE_RATIOS.possible &&
-    line.name !== '' &&
-    Math.min(next.nameScore, scoreName(`${line.name} ${next.name}`)) >=
-      NAME_SCORES.plausible &&
-    !line.text.endsWith('%') &&
-    !introducesList(line.text) &&
-    !isSentenceCase(next.name) &&
+    canFormOneName(line, next) &&
     !hasRoomForNextWord(line, next, neighbors)
+  );
+}
+
+function canFormOneName(line: Paragraph, next: Paragraph): boolean {
+  const endsWithName =
+    line.name !== '' && !line.text.endsWith('%') && !introducesList(line.text);
+  return (
+    endsWithName &&
+    !isSentenceCase(next.name) &&
+    next.nameScore >= NAME_SCORES.plausible &&
+    scoreName(`${line.name} ${next.name}`) >= NAME_SCORES.plausible
   );
 }
 

@@ -13,6 +13,8 @@ import {
 } from './recognitionPass';
 
 const MAX_LINE_COUNT = 30;
+/** Smaller text is illegible, and its scale would have no bound. */
+const MIN_FONT_SIZE_PIXELS = 6;
 const PADDING_EM = 0.3;
 const BACKGROUND_RUN_LENGTH_EM = 1.3;
 const RETRY_READINGS = [
@@ -40,8 +42,9 @@ export function planRetryPasses(
     rows.flatMap(label => label.lines),
     doubtfulWords,
   )
+    .filter(line => line.fontSize >= MIN_FONT_SIZE_PIXELS)
     .slice(0, MAX_LINE_COUNT)
-    .flatMap(phrase => planLinePasses(phrase, image));
+    .flatMap(line => planLinePasses(line, image));
 }
 
 function isDoubtful(group: ReadingGroup, confidenceThreshold: number): boolean {

@@ -4,6 +4,7 @@ import type {Offer} from './offer';
 import {NAME_SCORES, scoreName} from './scoreName';
 import {splitNameList} from './splitNameList';
 import {compileWords, OTHER_PERCENTAGE} from './vocabulary';
+import {startsInLowerCase} from './wrapping';
 
 /** Separates the name, rate and subtitles of one row. */
 export const CELL_SEPARATOR = ' · ';
@@ -20,7 +21,9 @@ export function parseLine(line: string): Offer[] {
     text,
     offers: parseCell(text),
   }));
-  const [first, ...others] = cells.flatMap(cell => cell.offers);
+  const [[first, ...sameCellOffers] = [], ...laterCellOffers] = cells
+    .map(cell => cell.offers)
+    .filter(offers => offers.length > 0);
   if (!first) {
     return [];
   }
@@ -33,6 +36,10 @@ export function parseLine(line: string): Offer[] {
     isTitleFirst || first.name === '' ? applyTitle(first, title) : [first];
   const hasOtherCaption = captions.some(text =>
     OTHER_PERCENTAGE_CAPTION.test(text),
+  );
+  // A rate inside a subtitle's sentence is no row: "+2% with a subscription".
+  const others = sameCellOffers.concat(
+    laterCellOffers.flat().filter(({name}) => !startsInLowerCase(name)),
   );
   return [
     ...mainOffers.map(offer => ({
