@@ -2,7 +2,7 @@ import {Image, StyleSheet, View} from 'react-native';
 
 import {radii} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import {PHONE_ASPECT_RATIO, useImageSize} from '../useImageAspectRatio';
+import {PHONE_ASPECT_RATIO, useImageSize} from '../useImageSize';
 import {ScanLine} from './ScanLine';
 
 const MAX_WIDTH = 240;

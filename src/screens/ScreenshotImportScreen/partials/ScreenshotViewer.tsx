@@ -14,7 +14,7 @@ import {IconButton} from '@components/atoms/IconButton';
 import {Text} from '@components/atoms/Text';
 import {spacing} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import {useImageSize} from '../useImageAspectRatio';
+import {useImageSize} from '../useImageSize';
 
 const MAX_ZOOM_SCALE = 3;
 
