@@ -29,10 +29,9 @@ export function matchRelatedKeys(
   }
   const entries = standardCategory.relatedCategoryKeys
     .concat(mccEntry?.secondaryCategoryKeys ?? [])
-    .flatMap(key => [
-      ...getEntries(index, key),
-      ...getPartialEntries(index, key),
-    ])
+    .flatMap(key =>
+      getEntries(index, key).concat(getPartialEntries(index, key)),
+    )
     .filter(entry => !isRuledOut(kind, entry));
   const usualCode = mccCode === null && getMainMccCode(standardCategory.key);
   return createMatches(entries, 'relatedCategory', mccCode).map(match =>

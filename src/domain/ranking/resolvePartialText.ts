@@ -45,7 +45,7 @@ export function resolvePartialText(
     return {kinds: termKinds, isTerm, nameText: searchText};
   }
 
-  const categoryKinds = [...nameKinds, ...standardKinds];
+  const categoryKinds = [...new Set(nameKinds.concat(standardKinds))];
   const prefixKinds = [...categoryKinds, ...merchantKinds];
   // "caf" is likelier the user's Cafes than any bundled merchant.
   const likelyKinds = nameKinds.some(({type}) => type === 'category')
@@ -149,12 +149,13 @@ function searchNameKinds(
   isMatch: (searchText: string) => boolean,
 ): PurchaseKind[] {
   const standardIds = new Set(standardKinds.map(({id}) => id));
-  return [...index.nameBySearchText.values()]
+  const nameKinds = [...index.nameBySearchText.values()]
     .filter(({includedText}) => isMatch(includedText))
     .flatMap(({kinds}) => {
       const termKinds = kinds.filter(({id}) => standardIds.has(id));
       return termKinds.length > 0 ? termKinds : kinds;
     });
+  return [...new Set(nameKinds)];
 }
 
 /**
