@@ -51,12 +51,14 @@ export function createTermKinds(
   index: CategoryIndex,
   terms: readonly CategoryTerm[],
 ): PurchaseKind[] {
-  const kindIds = terms.flatMap(({keys, narrowestKeys}) =>
-    narrowestKeys.some(key => index.entriesByKindId.has(key))
-      ? narrowestKeys
-      : keys,
-  );
-  return createCategoryKinds([...new Set(kindIds)]);
+  const kindIds = new Set<string>();
+  for (const {keys, narrowestKeys} of terms) {
+    const isOnCard = index.entriesByKindId.has(narrowestKeys[0] ?? '');
+    for (const key of isOnCard ? narrowestKeys : keys) {
+      kindIds.add(key);
+    }
+  }
+  return createCategoryKinds([...kindIds]);
 }
 
 /** Whether a card covers `kind`, wholly or in part. */

@@ -1,3 +1,4 @@
+import {memoizeByName} from '../category/memoizeByName';
 import {
   getStandardCategory,
   type StandardCategory,
@@ -40,16 +41,15 @@ export interface Target {
   completions?: readonly PurchaseKind[];
 }
 
-/** `keys` are those of standard categories or subcategories. */
-export function createCategoryKinds(keys: readonly string[]): PurchaseKind[] {
-  return keys.flatMap(key => createCategoryKind(key) ?? []);
-}
-
-function createCategoryKind(key: string): PurchaseKind | undefined {
+/** Cached, since a first letter asks for most keys. Empty for an unknown key. */
+const getKindsByKey = memoizeByName((key): PurchaseKind[] => {
   const subcategory = getSubcategory(key);
   const standardCategory = getStandardCategory(subcategory?.categoryKey ?? key);
-  return (
-    standardCategory && {
+  if (!standardCategory) {
+    return [];
+  }
+  return [
+    {
       type: 'category',
       id: key,
       name: (subcategory ?? standardCategory).name,
@@ -57,8 +57,13 @@ function createCategoryKind(key: string): PurchaseKind | undefined {
       subcategoryKey: subcategory?.key ?? null,
       mccCode: null,
       mccEntry: null,
-    }
-  );
+    },
+  ];
+});
+
+/** `keys` are those of standard categories or subcategories. */
+export function createCategoryKinds(keys: readonly string[]): PurchaseKind[] {
+  return keys.flatMap(getKindsByKey);
 }
 
 export function createCodeKind(mccCode: string): PurchaseKind {
