@@ -71,7 +71,7 @@ export function useScreenshotImportScreen(initialTarget: ImportTarget) {
       return;
     }
     const settingsAction = {
-      label: t('screenshot.openSettings'),
+      label: t('common.openSettings'),
       onPress: () => Linking.openSettings(),
     };
     showToast(
