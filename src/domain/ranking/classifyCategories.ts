@@ -7,8 +7,8 @@ import {
   matchRelatedKeys,
   matchWholeWords,
 } from './matchCategories';
-import {mergeUmbrellaMatches} from './mergeUmbrellaMatches';
 import type {Target} from './purchaseKind';
+import {isOutpaidByPart, mergeUmbrellaMatches} from './umbrellaMatches';
 
 /** Each list has a card once, highest percent first. */
 export interface Classification {
@@ -74,17 +74,20 @@ function matchTarget(
   {kinds, nameText, isTerm = false}: Target,
 ) {
   const matchesByKind = kinds.map(kind => matchKind(index, kind));
-  const kindMatches =
-    isTerm && kinds.length > 1
-      ? mergeUmbrellaMatches(kinds, matchesByKind)
-      : matchesByKind.flat();
+  const isUmbrella = isTerm && kinds.length > 1;
+  const kindMatches = isUmbrella
+    ? mergeUmbrellaMatches(kinds, matchesByKind)
+    : matchesByKind.flat();
   const nameMatches = nameText
     ? subtractMatches(matchWholeWords(index, nameText, isTerm), kindMatches)
     : [];
   const direct = kindMatches.concat(nameMatches);
   const {listed, unlisted} = splitActiveMatches(direct.filter(isActive));
   const allBase = matchBaseRates(index, kinds);
-  const isAmbiguous = !isTerm && hasDifferentWinners(matchesByKind);
+  const bestMatch = findBestMatch(listed, allBase, unlisted);
+  const isAmbiguous = isTerm
+    ? isUmbrella && isOutpaidByPart(bestMatch, matchesByKind)
+    : hasDifferentWinners(matchesByKind);
   return {
     kindMatches,
     direct,
@@ -92,7 +95,7 @@ function matchTarget(
     unlisted,
     allBase,
     isAmbiguous,
-    bestMatch: isAmbiguous ? null : findBestMatch(listed, allBase, unlisted),
+    bestMatch: isAmbiguous ? null : bestMatch,
   };
 }
 

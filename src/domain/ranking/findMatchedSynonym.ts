@@ -1,4 +1,4 @@
-import {getCategoryTerms} from '../category/categoryTerms';
+import {findExactTerm, getCategoryTerms} from '../category/categoryTerms';
 import {memoizeByName} from '../category/memoizeByName';
 import type {Language} from '../text/language';
 import type {PurchaseKind} from './purchaseKind';
@@ -17,7 +17,7 @@ const listTermsByKey = memoizeByName(key =>
 
 /**
  * Returns the synonym that explains why `query` suggests `kind`: "cab" for "ca"
- * and Taxi. Returns undefined when the name explains it.
+ * and Taxi. Returns undefined when the name or a whole term explains it.
  */
 export function findMatchedSynonym(
   query: string,
@@ -27,6 +27,7 @@ export function findMatchedSynonym(
   const searchText = getSearchText(query);
   if (
     kind.type !== 'category' ||
+    findExactTerm(searchText.split(' ')) ||
     hasWordPrefix(getSearchText(kind.name[language]), searchText)
   ) {
     return undefined;

@@ -86,6 +86,15 @@ describe('an umbrella term', () => {
     },
   );
 
+  it('asks which part is meant when only a part beats the base rate', () => {
+    const ranking = rankRows('travel', [
+      ['A', 'Hotels', 10],
+      ['B', 'All purchases', 2],
+    ]);
+    expect(ranking).toMatchObject({bestMatch: null, isAmbiguous: true});
+    expect(ranking.suggestions.map(({id}) => id)).toContain('hotels');
+  });
+
   it('goes to the category that covers it, over a higher rate on one part', () => {
     const {bestMatch} = rankRows('travel', [
       ['A', 'Hotels', 10],

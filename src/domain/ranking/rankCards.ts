@@ -50,12 +50,15 @@ export function rankCards({
   if (!target) {
     return EMPTY_RANKING;
   }
+  const classification = classifyCategories(index, target);
+  const completions =
+    target.isTerm && classification.isAmbiguous
+      ? target.kinds
+      : listCompletions(index, target);
   return {
-    ...classifyCategories(index, target),
+    ...classification,
     targets: target.kinds,
-    suggestions: listCompletions(index, target)
-      .filter(isSuggested)
-      .slice(0, MAX_SUGGESTION_COUNT),
+    suggestions: completions.filter(isSuggested).slice(0, MAX_SUGGESTION_COUNT),
     isUnrecognized: target.kinds.length === 0,
   };
 }

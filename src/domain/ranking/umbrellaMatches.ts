@@ -1,6 +1,6 @@
 import type {CashbackCategory} from '../category/category';
 import {getSpendingWeight} from '../category/standardCategories';
-import type {Match} from './match';
+import {findBestMatch, type Match} from './match';
 import type {PurchaseKind} from './purchaseKind';
 
 /** The share of an umbrella term's typical spending that a category needs to win it. */
@@ -35,4 +35,16 @@ export function mergeUmbrellaMatches(
         ? {...match, matchReason: 'narrowerCategory'}
         : match,
     );
+}
+
+/** Whether no category wins an umbrella term, while one of its parts beats the base rate. */
+export function isOutpaidByPart(
+  bestMatch: Match | null,
+  matchesByKind: readonly Match[][],
+): boolean {
+  const partPercent = findBestMatch(...matchesByKind)?.category.percent ?? 0;
+  return (
+    bestMatch?.matchReason !== 'sameCategory' &&
+    partPercent > (bestMatch?.category.percent ?? 0)
+  );
 }
