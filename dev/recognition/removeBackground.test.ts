@@ -28,3 +28,22 @@ it.each([
     renderPixels({'.': 255, '+': 255, o: 255, '#': 0}),
   );
 });
+
+it('erases a round outline and keeps the glyph inside it', () => {
+  const width = 61;
+  const centerIndex = 30 * width + 30;
+  const pixels = Uint8Array.from({length: width * width}, (_, index) => {
+    const radius = Math.hypot(
+      (index % width) - 30,
+      Math.floor(index / width) - 30,
+    );
+    return radius === 0 || Math.abs(radius - 25) < 1 ? 0 : 255;
+  });
+
+  const result = removeBackground({pixels, width}, 25).pixels;
+
+  expect([result.indexOf(0), result.lastIndexOf(0)]).toEqual([
+    centerIndex,
+    centerIndex,
+  ]);
+});

@@ -8,6 +8,8 @@ export interface GrayImage {
 const LUMA_TOLERANCE = 20;
 /** Shapes of a lower contrast are not amplified to black. */
 const MIN_GLYPH_CONTRAST = 50;
+/** An outline covers less than this fraction of its bounding box. */
+const MAX_OUTLINE_COVERAGE = 0.3;
 const WHITE = 255;
 const NO_BACKGROUND = -1;
 
@@ -23,7 +25,7 @@ export function removeBackground(
   runLength: number,
 ): GrayImage {
   const backgrounds = findBackgrounds(image, runLength);
-  return normalizeGlyphs(measureContrast(image, backgrounds));
+  return normalizeGlyphs(measureContrast(image, backgrounds), runLength);
 }
 
 /** Returns the luma of each pixel's surface. A surface grows from `runLength` equal pixels in a row. */
@@ -98,7 +100,7 @@ function measureContrast(
 }
 
 /** Draws each connected shape of `contrasts` with its highest contrast as black. */
-function normalizeGlyphs(contrasts: GrayImage): GrayImage {
+function normalizeGlyphs(contrasts: GrayImage, runLength: number): GrayImage {
   const pixels = new Uint8Array(contrasts.pixels.length).fill(WHITE);
   const unvisitedContrasts = contrasts.pixels.slice();
   const floodFill = createFloodFill(contrasts);
@@ -113,6 +115,9 @@ function normalizeGlyphs(contrasts: GrayImage): GrayImage {
       return;
     }
     const glyphIndices = floodFill(startIndex, claimPixel);
+    if (isOutline(glyphIndices, contrasts.width, runLength)) {
+      return;
+    }
     const maxContrast = glyphIndices.reduce(
       (maximum, index) => Math.max(maximum, getContrast(index)),
       MIN_GLYPH_CONTRAST,
@@ -123,6 +128,33 @@ function normalizeGlyphs(contrasts: GrayImage): GrayImage {
     }
   });
   return {pixels, width: contrasts.width};
+}
+
+/** Whether a shape is the outline of a badge, inside which Tesseract finds no text. */
+function isOutline(
+  indices: Int32Array,
+  imageWidth: number,
+  runLength: number,
+): boolean {
+  const width = measureExtent(indices.map(index => index % imageWidth));
+  const height = measureExtent(
+    indices.map(index => Math.floor(index / imageWidth)),
+  );
+  return (
+    width > runLength &&
+    3 * height > 2 * runLength &&
+    indices.length < MAX_OUTLINE_COVERAGE * width * height
+  );
+}
+
+function measureExtent(coordinates: Int32Array): number {
+  const minimum = coordinates.reduce((first, second) =>
+    Math.min(first, second),
+  );
+  const maximum = coordinates.reduce((first, second) =>
+    Math.max(first, second),
+  );
+  return maximum - minimum + 1;
 }
 
 /**

@@ -103,7 +103,8 @@ describe('a name', () => {
     ['1% Ha все покупки', 'На все покупки'],
     ['3% Цв\u0065ты', 'Цветы'],
     ['A3C 4%', 'АЗС'],
-  ])('has the Latin lookalikes of %p corrected', (line, name) => {
+    ['Ресторань 4%', 'Рестораны'],
+  ])('has the lookalikes of %p corrected', (line, name) => {
     expect(parseScreenshotLines([line])).toMatchObject([{name}]);
   });
 

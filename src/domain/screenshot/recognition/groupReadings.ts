@@ -1,7 +1,7 @@
 import {getCenterX, getHorizontalGap, getRight} from '../geometry/box';
 import {listRowNeighbors} from '../geometry/neighbors';
 import {isKnownWord} from '../text/knownNames';
-import {isConnective} from '../text/wrapping';
+import {compileWords, CONNECTIVE, MONTH, REWARD} from '../text/vocabulary';
 import type {Reading} from './createReadings';
 
 /** The best reading of a word, and what the other passes read there. */
@@ -12,6 +12,7 @@ export interface ReadingGroup {
 
 const LATIN_LETTER = /[a-z]/i;
 const CYRILLIC_LETTER = /[а-яё]/i;
+const SCREEN_WORD = compileWords(`^(?:${CONNECTIVE}|${MONTH}|${REWARD})$`);
 const WELL_FORMED_WORD =
   /^[«"“(]?(?:(?:\p{Lu}?\p{Ll}+|\p{Lu}+|\d+)(?:[-&/.'’](?!$)|[+»"”),.:]{0,2}$))+$/u;
 
@@ -115,7 +116,8 @@ function getBonus({text, rateDigits, pass}: Reading, alphabet: RegExp): number {
   }
   const isPageAlphabet = alphabet.test(text);
   const isKnown =
-    text.length > 2 ? isKnownWord(text) : isPageAlphabet && isConnective(text);
+    (text.length > 2 && isKnownWord(text)) ||
+    (isPageAlphabet && SCREEN_WORD.test(text));
   return (
     (isPageAlphabet ? PAGE_ALPHABET_BONUS : 0) +
     (text.length > 1 && WELL_FORMED_WORD.test(text) ? WELL_FORMED_BONUS : 0) +

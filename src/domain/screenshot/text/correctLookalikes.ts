@@ -26,6 +26,8 @@ function correctWord(word: string, isRussianLine: boolean): string {
   const spellings = [
     ...(hasLatin && /^[А-яЁё]+$/.test(cyrillic) ? [cyrillic] : []),
     ...(hasCyrillic && /^[A-Za-z]+$/.test(latin) ? [latin] : []),
+    // The separate stroke of a final "ы" is sometimes lost.
+    ...(/[а-я]{4}ь$/.test(word) ? [`${word.slice(0, -1)}ы`] : []),
   ];
   if (hasLatin && hasCyrillic) {
     return spellings.find(isKnownWord) ?? spellings[0] ?? word;
