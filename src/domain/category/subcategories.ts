@@ -4,7 +4,7 @@ import {capitalizeText} from './capitalizeText';
 import {STANDARD_CATEGORIES} from './standardCategories';
 
 /** A part of a standard category. A rate on Bakeries does not pay for all Groceries. */
-export interface Subcategory {
+interface Subcategory {
   /** Differs from every standard category's key. */
   key: string;
   categoryKey: string;

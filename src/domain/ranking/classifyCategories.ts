@@ -4,7 +4,7 @@ import {compareMatches, findBestMatch, isEarning, type Match} from './match';
 import {
   matchBaseRates,
   matchKind,
-  matchRelatedKeys,
+  matchRelatedCategories,
   matchWholeWords,
 } from './matchCategories';
 import type {Target} from './purchaseKind';
@@ -41,7 +41,7 @@ export function classifyCategories(
   const {kindMatches, direct, listed, unlisted, allBase, ...answer} =
     matchTarget(index, target);
   const related = subtractMatches(
-    kinds.flatMap(kind => matchRelatedKeys(index, kind)),
+    matchRelatedCategories(index, kinds),
     kindMatches,
   ).filter(match => !isInactive(match));
 

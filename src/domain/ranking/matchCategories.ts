@@ -18,10 +18,19 @@ export function matchKind(index: CategoryIndex, kind: PurchaseKind): Match[] {
   }
 }
 
-/** Returns the categories under which only some banks count `kind`. */
-export function matchRelatedKeys(
+/** Returns the other categories under which only some banks count one of `kinds`. */
+export function matchRelatedCategories(
+  index: CategoryIndex,
+  kinds: readonly PurchaseKind[],
+): Match[] {
+  const queriedIds = new Set(kinds.map(({id}) => id));
+  return kinds.flatMap(kind => matchRelatedKeys(index, kind, queriedIds));
+}
+
+function matchRelatedKeys(
   index: CategoryIndex,
   kind: PurchaseKind,
+  queriedIds: ReadonlySet<string>,
 ): Match[] {
   const {standardCategory, mccCode, mccEntry} = kind;
   if (!standardCategory) {
@@ -29,6 +38,7 @@ export function matchRelatedKeys(
   }
   const entries = standardCategory.relatedCategoryKeys
     .concat(mccEntry?.secondaryCategoryKeys ?? [])
+    .filter(key => !queriedIds.has(key))
     .flatMap(key =>
       getEntries(index, key).concat(getPartialEntries(index, key)),
     )
@@ -137,10 +147,9 @@ function matchKey(
   const narrowerEntries = getPartialEntries(index, standardCategory.key).filter(
     entry => !subcategoryEntries.includes(entry),
   );
-  return [
-    ...createMatches(coveringEntries, reason, mccCode),
-    ...createMatches(narrowerEntries, 'narrowerCategory', mccCode),
-  ];
+  return createMatches(coveringEntries, reason, mccCode).concat(
+    createMatches(narrowerEntries, 'narrowerCategory', mccCode),
+  );
 }
 
 function isRuledOut(kind: PurchaseKind, {name}: IndexEntry): boolean {
