@@ -1,10 +1,9 @@
 import {useController, useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {resolveCategoryKeys} from '@domain/category/resolveCategoryKeys';
-import {ALL_PURCHASES_KEY} from '@domain/category/standardCategories';
+import {resolveNarrowestKeys} from '@domain/category/resolveCategoryKeys';
 import {getTypicalMccList} from '@domain/mcc/getTypicalMccList';
-import {formatMccRange} from '@domain/mcc/mccList';
+import {countMccChips, formatMccRange} from '@domain/mcc/mccList';
 import {addMccText} from './addMccText';
 import type {CategoryFields} from './categoryFields';
 
@@ -21,7 +20,7 @@ export function useMccField() {
     control,
     name: 'name',
     compute: name =>
-      resolveCategoryKeys(name).some(key => key !== ALL_PURCHASES_KEY),
+      countMccChips(getTypicalMccList(resolveNarrowestKeys(name))) > 0,
   });
 
   function setText(text: string, errorMessage?: string) {
@@ -58,7 +57,7 @@ export function useMccField() {
 
   function addTypicalCodes() {
     const {mccCodes, mccRanges} = getTypicalMccList(
-      resolveCategoryKeys(getValues('name')),
+      resolveNarrowestKeys(getValues('name')),
     );
     convertToChips(
       [...mccCodes, ...mccRanges.map(formatMccRange), textField.value].join(
