@@ -23,9 +23,15 @@ export function useDiscardGuard(hasChanges: boolean) {
     }
   });
 
-  /** Call after a successful save, before navigating away. */
-  function disableGuard() {
+  /**
+   * Runs `navigate` without asking. Does nothing if the user left while a save
+   * was pending, because `navigate` would then remove another screen.
+   */
+  function closeScreen(navigate = () => navigation.goBack()) {
     isEnabled.current = false;
+    if (navigation.isFocused()) {
+      navigate();
+    }
   }
 
   const discardDialog: DiscardDialogProps | null = blockedAction && {
@@ -33,5 +39,5 @@ export function useDiscardGuard(hasChanges: boolean) {
     onClose: () => setBlockedAction(null),
   };
 
-  return {discardDialog, disableGuard};
+  return {discardDialog, closeScreen};
 }

@@ -24,7 +24,7 @@ export function useCardEditScreen(cardId: string | undefined) {
     state =>
       state.categories.filter(category => category.cardId === cardId).length,
   );
-  const {form, showErrors, discardDialog, disableGuard} =
+  const {form, showErrors, discardDialog, closeScreen} =
     useEditForm<CardFormValues>({
       name: card?.name ?? '',
       bank: card?.bank ?? '',
@@ -57,19 +57,16 @@ export function useCardEditScreen(cardId: string | undefined) {
       showCardErrors(result.errors);
     } else if (cardId === undefined) {
       const {id} = await actions.addCard(result.draft);
-      disableGuard();
-      navigation.replace('CardDetail', {cardId: id});
+      closeScreen(() => navigation.replace('CardDetail', {cardId: id}));
     } else {
       await actions.updateCard(cardId, result.draft);
-      disableGuard();
-      navigation.goBack();
+      closeScreen();
     }
   }
 
   async function deleteCard(id: string) {
     await actions.deleteCard(id);
-    disableGuard();
-    navigation.popToTop();
+    closeScreen(() => navigation.popToTop());
   }
 
   return {

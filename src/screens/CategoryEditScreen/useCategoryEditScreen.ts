@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {useShowToast} from '@components/organisms/ToastProvider';
 import type {CategoryDraft, SeriesScope} from '@domain/category/category';
 import {listLaterSeriesRows} from '@domain/category/series';
-import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useActions, useAppStore} from '@hooks/useAppStore';
 import {useSave} from '@hooks/useSave';
 import {useSeriesEndMonth} from '@hooks/useSeriesEndMonth';
@@ -19,7 +18,6 @@ export function useCategoryEditScreen({
   categoryId,
 }: StackParamList['CategoryEdit']) {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const actions = useActions();
   const showToast = useShowToast();
   const category = useAppStore(state =>
@@ -27,18 +25,13 @@ export function useCategoryEditScreen({
   );
   const categories = useAppStore(state => state.categories);
   const seriesEndMonth = useSeriesEndMonth(category);
-  const {form, parseFields, showErrors, discardDialog, disableGuard} =
+  const {form, parseFields, showErrors, discardDialog, closeScreen} =
     useCategoryForm({cardId, month, category, seriesEndMonth});
   const {isSaving, runSave} = useSave({
     onDuplicateName: message => showErrors([['name', message]]),
   });
   const [seriesEdit, setSeriesEdit] = useState<SeriesEdit | null>(null);
   const {dirtyFields} = form.formState;
-
-  function closeScreen() {
-    disableGuard();
-    navigation.goBack();
-  }
 
   function saveDraft(draft: CategoryDraft, scope: SeriesScope) {
     return runSave(async () => {

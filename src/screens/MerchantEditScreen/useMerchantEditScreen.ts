@@ -8,7 +8,6 @@ import {
 } from '@domain/merchant/parseMerchantForm';
 import {resolveMerchantCategory} from '@domain/merchant/resolveMerchantCategory';
 import {MAX_NAME_LENGTH} from '@domain/userData/limits';
-import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useActions, useAppStore} from '@hooks/useAppStore';
 import {useEditForm} from '@hooks/useEditForm';
 import {useSave} from '@hooks/useSave';
@@ -16,14 +15,13 @@ import type {StackParamList} from '@navigation/routes';
 
 export function useMerchantEditScreen(params: StackParamList['MerchantEdit']) {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const actions = useActions();
   const showToast = useShowToast();
   const merchant = useAppStore(state =>
     state.merchants.find(({id}) => id === params.merchantId),
   );
   const initialValues = merchant ?? params;
-  const {form, showErrors, discardDialog, disableGuard} =
+  const {form, showErrors, discardDialog, closeScreen} =
     useEditForm<MerchantFormValues>({
       name: initialValues.name ?? '',
       mccCode: initialValues.mccCode ?? '',
@@ -61,17 +59,12 @@ export function useMerchantEditScreen(params: StackParamList['MerchantEdit']) {
       ? actions.updateMerchant(merchant.id, result.draft)
       : actions.addMerchant(result.draft));
     showToast(t('mcc.shopEdit.result', {name: result.draft.name}));
-    closeForm();
+    closeScreen();
   }
 
   async function deleteMerchant(id: string) {
     await actions.deleteMerchant(id);
-    closeForm();
-  }
-
-  function closeForm() {
-    disableGuard();
-    navigation.goBack();
+    closeScreen();
   }
 
   return {

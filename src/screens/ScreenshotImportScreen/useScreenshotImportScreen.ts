@@ -10,7 +10,6 @@ import {
   type ImportTarget,
 } from '@domain/screenshot/review/review';
 import {isOfferRow, isRowEdited} from '@domain/screenshot/review/reviewRow';
-import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useActions, useAppStore} from '@hooks/useAppStore';
 import {useCard} from '@hooks/useCard';
 import {useDiscardGuard} from '@hooks/useDiscardGuard';
@@ -27,7 +26,6 @@ const RESULT_COUNTS = ['addedCount', 'updatedCount', 'skippedCount'] as const;
 
 export function useScreenshotImportScreen(initialTarget: ImportTarget) {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const actions = useActions();
   const showToast = useShowToast();
   const currentMonth = useAppStore(state => state.currentMonth);
@@ -39,7 +37,7 @@ export function useScreenshotImportScreen(initialTarget: ImportTarget) {
   const [review, setReview] = useState(() => createReview(initialTarget));
   const [unreadableCount, setUnreadableCount] = useState(0);
   const card = useCard(review.target.cardId);
-  const {discardDialog, disableGuard} = useDiscardGuard(
+  const {discardDialog, closeScreen} = useDiscardGuard(
     review.rows.some(isRowEdited) || review.target !== initialTarget,
   );
 
@@ -93,13 +91,6 @@ export function useScreenshotImportScreen(initialTarget: ImportTarget) {
     }
   }
 
-  /** The user may have left while a read or a save was pending. */
-  function closeScreen() {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   async function saveCategories(request: ImportCategoriesRequest) {
     const result = await actions.importCategories(request);
     const counts = RESULT_COUNTS.filter(key => result[key] > 0)
@@ -109,7 +100,6 @@ export function useScreenshotImportScreen(initialTarget: ImportTarget) {
       actions.selectMonth(request.month);
     }
     showToast(t('screenshot.result.summary', {name: card?.name, counts}));
-    disableGuard();
     closeScreen();
   }
 
