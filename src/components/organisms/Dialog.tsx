@@ -16,7 +16,6 @@ import {Button, type ButtonProps} from '../atoms/Button';
 import type {IconName} from '../atoms/Icon';
 import {IconBadge} from '../atoms/IconBadge';
 import {Text} from '../atoms/Text';
-
 import {useModalTransition} from './useModalTransition';
 
 /** Applied in points: on iOS, Paper resolves a percentage against the dialog's own height. */

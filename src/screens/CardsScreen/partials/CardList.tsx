@@ -35,7 +35,7 @@ export const CardList = memo(function CardList() {
           onLongPress={drag}
           onMove={offset => {
             const index = getIndex() ?? 0;
-            moveCard(index, index + offset);
+            void moveCard(index, index + offset);
           }}
         />
       </ScaleDecorator>
@@ -54,7 +54,7 @@ export const CardList = memo(function CardList() {
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       onDragEnd={({from, to}) => {
         setDropCount(dropCount + 1);
-        moveCard(from, to);
+        void moveCard(from, to);
       }}
       ListHeaderComponent={CardListHeader}
       ListFooterComponent={CardListFooter}
