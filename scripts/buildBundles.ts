@@ -1,8 +1,6 @@
 // Builds the JavaScript half of a release: a Metro bundle for each platform,
 // compiled to Hermes bytecode. It needs no platform SDK, and it fails on imports
 // and syntax that Jest and the browser preview accept but a phone does not.
-//
-// Usage: npm run bundle -- [ENTRY_FILE]
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, statSync} from 'node:fs';
 import {createRequire} from 'node:module';
@@ -30,13 +28,13 @@ function resolveHermesCompiler(): string {
   return reactNativeRequire.resolve(`hermes-compiler/hermesc/${relativePath}`);
 }
 
-function buildBundle(entryFile: string, platform: string, bundlePath: string) {
+function buildBundle(platform: string, bundlePath: string) {
   execFileSync(
     process.execPath,
     [
       reactNativeRequire.resolve('./cli.js'),
       'bundle',
-      `--entry-file=${entryFile}`,
+      '--entry-file=index.js',
       `--platform=${platform}`,
       `--bundle-output=${bundlePath}`,
       '--dev=false',
@@ -60,12 +58,11 @@ function formatFileSize(filePath: string): string {
   return `${(statSync(filePath).size / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
 }
 
-const entryFile = process.argv[2] ?? 'index.js';
 mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
 for (const platform of PLATFORMS) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`);
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-  buildBundle(entryFile, platform, bundlePath);
+  buildBundle(platform, bundlePath);
   compileBundle(bundlePath, bytecodePath);
   console.log(
     `${platform}: JavaScript ${formatFileSize(bundlePath)}, Hermes bytecode ${formatFileSize(bytecodePath)}`,

@@ -26,10 +26,6 @@ export const test = baseTest.extend({
   },
 });
 
-export async function openScenario(
-  page: Page,
-  scenario: string,
-  today = '2027-03-15',
-) {
-  await page.goto(`/?scenario=${scenario}&today=${today}`);
+export async function openScenario(page: Page, scenario: string) {
+  await page.goto(`/?scenario=${scenario}&today=2027-03-15`);
 }

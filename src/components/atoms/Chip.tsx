@@ -19,7 +19,6 @@ const COLORS_BY_SURFACE = {
 
 interface ChipProps {
   label: string;
-  accessibilityLabel?: string;
   icon?: IconName;
   isSelected?: boolean;
   /** What the chip is drawn on. */
@@ -29,7 +28,6 @@ interface ChipProps {
 
 export function Chip({
   label,
-  accessibilityLabel = label,
   icon,
   isSelected = false,
   surface = 'page',
@@ -41,7 +39,7 @@ export function Chip({
   return (
     <PaperChip
       compact
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={label}
       selected={isSelected}
       showSelectedCheck={false}
       selectedColor={colors[foreground]}

@@ -1,6 +1,5 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import type {ColorName} from '@theme/colors';
 import {sizes} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import {Icon, type IconName} from './Icon';
@@ -10,19 +9,12 @@ import {Touchable} from './Touchable';
 interface TextButtonProps {
   label: string;
   icon?: IconName;
-  color?: ColorName;
   /** Shows a spinner. */
   isBusy?: boolean;
   onPress: () => void;
 }
 
-export function TextButton({
-  label,
-  icon,
-  color = 'primary',
-  isBusy,
-  onPress,
-}: TextButtonProps) {
+export function TextButton({label, icon, isBusy, onPress}: TextButtonProps) {
   const {colors} = useTheme();
   return (
     <Touchable
@@ -30,9 +22,9 @@ export function TextButton({
       aria-busy={isBusy}
       onPress={() => onPress()}
       style={styles.button}>
-      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="label" color={color}>
+      {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
+      {icon && <Icon name={icon} size={18} />}
+      <Text variant="label" color="primary">
         {label}
       </Text>
     </Touchable>

@@ -9,7 +9,7 @@ import {Text} from '../atoms/Text';
 
 interface EmptyStateProps {
   title: string;
-  message?: string;
+  message: string;
   icon?: IconName;
   tone?: Tone;
   /** Artwork in place of `icon`. */
@@ -40,11 +40,10 @@ export function EmptyState({
       <Text role="heading" variant="heading" isCentered>
         {title}
       </Text>
-      {message !== undefined && (
-        <Text color="textSecondary" isCentered>
-          {message}
-        </Text>
-      )}
+
+      <Text color="textSecondary" isCentered>
+        {message}
+      </Text>
       <View style={styles.actions}>{children}</View>
     </View>
   );
