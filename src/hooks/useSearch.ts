@@ -8,12 +8,7 @@ import {
 } from 'react';
 import {BackHandler, Keyboard, Platform} from 'react-native';
 
-import type {StandardCategory} from '@domain/category/standardCategories';
-import {
-  createCategoryKinds,
-  type PurchaseKind,
-} from '@domain/ranking/purchaseKind';
-import type {Language} from '@domain/text/language';
+import type {PurchaseKind} from '@domain/ranking/purchaseKind';
 
 export interface Search {
   query: string;
@@ -79,12 +74,4 @@ export function useSearch<Result>(runSearch: (search: Search) => Result) {
     result,
     resultQuery,
   };
-}
-
-export function createCategorySearch(
-  {key, name}: StandardCategory,
-  language: Language,
-): Search {
-  const [kind] = createCategoryKinds([key]);
-  return {query: name[language], kind};
 }

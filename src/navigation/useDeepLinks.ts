@@ -4,7 +4,7 @@ import {Linking} from 'react-native';
 import {clampToSelectableMonths, getMonthKey} from '@domain/month/month';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useActions, useServices} from '@hooks/useAppStore';
-import {parseDeepLink} from './linking';
+import {parseDeepLink} from './parseDeepLink';
 
 /** Opens the link that launched the app, and every later one. */
 export function useDeepLinks() {

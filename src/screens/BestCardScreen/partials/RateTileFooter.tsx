@@ -11,8 +11,9 @@ import {ListRow} from '@components/molecules/ListRow';
 import {ActionSheet, type SheetAction} from '@components/organisms/ActionSheet';
 import {listPurchaseCategories} from '@domain/category/listPurchaseCategories';
 import type {Match} from '@domain/ranking/match';
+import {createCategoryKinds} from '@domain/ranking/purchaseKind';
 import {useOverlay} from '@hooks/useOverlay';
-import {createCategorySearch, type Search} from '@hooks/useSearch';
+import type {Search} from '@hooks/useSearch';
 import {joinDetails} from '@i18n/descriptions';
 import {describeCardRate} from '@i18n/rankingDescriptions';
 import {useLanguage} from '@i18n/useLanguage';
@@ -34,7 +35,11 @@ export function RateTileFooter({baseRate, onSelect}: RateTileFooterProps) {
       .map(category => ({
         title: category.name[language],
         icon: getCategoryIconName(category.icon),
-        onPress: () => onSelect(createCategorySearch(category, language)),
+        onPress: () =>
+          onSelect({
+            query: category.name[language],
+            kind: createCategoryKinds([category.key])[0],
+          }),
       }));
   }
 

@@ -5,11 +5,11 @@ import {Button} from '@components/atoms/Button';
 import {RankingRows} from '@components/molecules/RankingRows';
 import {BottomSheet} from '@components/organisms/BottomSheet';
 import {isSavedMerchant, type PurchaseKind} from '@domain/ranking/purchaseKind';
-import {useKindRanking} from '@hooks/useKindRanking';
 import {useResultNavigation} from '@hooks/useResultNavigation';
 import {describeMerchant} from '@i18n/rankingDescriptions';
 import {useLanguage} from '@i18n/useLanguage';
 import {spacing} from '@theme/metrics';
+import {useKindRanking} from '../useKindRanking';
 
 interface MerchantSheetProps {
   kind: PurchaseKind;

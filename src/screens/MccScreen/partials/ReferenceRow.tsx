@@ -9,10 +9,10 @@ import {ListRow} from '@components/molecules/ListRow';
 import {PurchaseKindRow} from '@components/molecules/PurchaseKindRow';
 import {listMccEntriesByCategory} from '@domain/mcc/mccEntries';
 import type {PurchaseKind} from '@domain/ranking/purchaseKind';
-import {useKindRanking} from '@hooks/useKindRanking';
 import {useLanguage} from '@i18n/useLanguage';
 import {radii} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
+import {useKindRanking} from '../useKindRanking';
 
 interface KindProps {
   kind: PurchaseKind;

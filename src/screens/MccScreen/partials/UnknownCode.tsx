@@ -5,8 +5,8 @@ import {MatchSection} from '@components/molecules/MatchSection';
 import {PurchaseKindRow} from '@components/molecules/PurchaseKindRow';
 import {listAllMatches} from '@domain/ranking/listAllMatches';
 import type {PurchaseKind} from '@domain/ranking/purchaseKind';
-import {useKindRanking} from '@hooks/useKindRanking';
 import {useResultNavigation} from '@hooks/useResultNavigation';
+import {useKindRanking} from '../useKindRanking';
 
 interface UnknownCodeProps {
   kind: PurchaseKind;

@@ -1,4 +1,4 @@
-import {parseDeepLink} from './linking';
+import {parseDeepLink} from './parseDeepLink';
 
 it.each([
   ['whichback://cards', {screen: 'Cards'}],
