@@ -1,14 +1,10 @@
-import {
-  ActivityIndicator,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 
 import {type ColorName, TONES} from '@theme/colors';
 import {radii, sizes} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import {Icon, type IconName} from './Icon';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -51,7 +47,7 @@ export function Button({
       onPress={isBusy ? undefined : () => onPress()}
       style={[styles.button, {backgroundColor: colors[background]}, style]}>
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors[foreground]} />
+        <Spinner color={foreground} />
       ) : (
         icon && <Icon name={icon} color={foreground} />
       )}

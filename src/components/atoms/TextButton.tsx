@@ -1,8 +1,8 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {sizes} from '@theme/metrics';
-import {useTheme} from '@theme/useTheme';
 import {Icon, type IconName} from './Icon';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -15,14 +15,13 @@ interface TextButtonProps {
 }
 
 export function TextButton({label, icon, isBusy, onPress}: TextButtonProps) {
-  const {colors} = useTheme();
   return (
     <Touchable
       label={label}
       aria-busy={isBusy}
       onPress={() => onPress()}
       style={styles.button}>
-      {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
+      {isBusy && <Spinner />}
       {icon && <Icon name={icon} size={18} />}
       <Text variant="label" color="primary">
         {label}

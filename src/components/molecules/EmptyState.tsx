@@ -7,7 +7,7 @@ import {useTheme} from '@theme/useTheme';
 import {Icon, type IconName} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   title: string;
   message: string;
   icon?: IconName;

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/atoms/Button';
-import {EmptyState} from '@components/molecules/EmptyState';
+import {NoCardsState} from '@components/molecules/NoCardsState';
 import {RowPanel} from '@components/molecules/RowPanel';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {StackScreenLayout} from '@components/templates/StackScreenLayout';
@@ -35,16 +35,11 @@ export function MonthSetupScreen({
       {cardCount > 0 ? (
         <SetupProgress readyCount={readyCards.length} cardCount={cardCount} />
       ) : (
-        <EmptyState
+        <NoCardsState
           icon="credit-card-plus"
-          title={t('cards.empty.title')}
-          message={t('cards.empty.message')}>
-          <Button
-            label={t('common.addCard')}
-            icon="plus"
-            onPress={() => navigation.navigate('CardEdit', {})}
-          />
-        </EmptyState>
+          message={t('cards.empty.message')}
+          onAddCard={() => navigation.navigate('CardEdit', {})}
+        />
       )}
       {pendingCards.map(pendingCard => (
         <PendingCardPanel

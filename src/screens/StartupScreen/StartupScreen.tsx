@@ -1,17 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppIcon} from '@components/atoms/AppIcon';
 import {Button} from '@components/atoms/Button';
+import {LoadingIndicator} from '@components/atoms/LoadingIndicator';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {MessageLayout} from '@components/templates/MessageLayout';
 import {useActions, useAppStore} from '@hooks/useAppStore';
-import {useTheme} from '@theme/useTheme';
 
 /** Shown until the stored data has loaded and any damage to it is acknowledged. */
 export function StartupScreen() {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const {load, dismissCorruptDataNotice} = useActions();
   const loadStatus = useAppStore(state => state.loadStatus);
 
@@ -20,11 +19,7 @@ export function StartupScreen() {
       {loadStatus === 'loading' && (
         <View style={styles.loading}>
           <AppIcon size={96} />
-          <ActivityIndicator
-            accessible
-            accessibilityLabel={t('common.loading')}
-            color={colors.primary}
-          />
+          <LoadingIndicator />
         </View>
       )}
       {loadStatus === 'failed' && (

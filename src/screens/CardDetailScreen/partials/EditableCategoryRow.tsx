@@ -2,8 +2,8 @@ import dayjs from 'dayjs';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {IconButton} from '@components/atoms/IconButton';
 import {CategoryRow} from '@components/molecules/CategoryRow';
+import {MoreActionsButton} from '@components/molecules/MoreActionsButton';
 import {ActionSheet, type SheetAction} from '@components/organisms/ActionSheet';
 import {DeleteCategoryPrompt} from '@components/organisms/DeleteCategoryPrompt';
 import type {CashbackCategory} from '@domain/category/category';
@@ -67,13 +67,7 @@ export function EditableCategoryRow({category}: {category: CashbackCategory}) {
           onPress={editCategory}
         />
       </View>
-      <IconButton
-        label={t('common.moreActions', {name})}
-        icon="dots-vertical"
-        size={22}
-        color="textSecondary"
-        onPress={() => openOverlay('actions')}
-      />
+      <MoreActionsButton name={name} onPress={() => openOverlay('actions')} />
       {overlay === 'actions' && (
         <ActionSheet
           title={t('common.categoryRate', {name, percent})}

@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
-import {Button} from '@components/atoms/Button';
 import {Column} from '@components/atoms/Column';
 import {TextButton} from '@components/atoms/TextButton';
 import {Disclaimer} from '@components/molecules/Disclaimer';
-import {EmptyState} from '@components/molecules/EmptyState';
+import {NoCardsState} from '@components/molecules/NoCardsState';
 import {Notice} from '@components/molecules/Notice';
 import {BackupImportDialog} from '@components/organisms/BackupImportDialog/BackupImportDialog';
 import {TAB_SCROLL_PROPS} from '@components/templates/TabScreenLayout';
@@ -20,21 +19,16 @@ export function NoCards() {
   return (
     <ScrollView {...TAB_SCROLL_PROPS}>
       <Column>
-        <EmptyState
+        <NoCardsState
           illustration={<CardStackIllustration />}
-          title={t('cards.empty.title')}
-          message={t('cards.empty.message')}>
-          <Button
-            label={t('common.addCard')}
-            icon="plus"
-            onPress={() => navigation.navigate('CardEdit', {})}
-          />
+          message={t('cards.empty.message')}
+          onAddCard={() => navigation.navigate('CardEdit', {})}>
           <TextButton
             label={t('cards.empty.restore')}
             isBusy={isImporting}
             onPress={startImport}
           />
-        </EmptyState>
+        </NoCardsState>
         <Notice message={t('cards.empty.privacy')} icon="shield-lock" />
         <Disclaimer />
       </Column>

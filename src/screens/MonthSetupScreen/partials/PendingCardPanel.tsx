@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button} from '@components/atoms/Button';
 import {CardSwatch} from '@components/atoms/CardSwatch';
-import {IconButton} from '@components/atoms/IconButton';
 import {Panel} from '@components/atoms/Panel';
 import {Text} from '@components/atoms/Text';
+import {MoreActionsButton} from '@components/molecules/MoreActionsButton';
 import {ActionSheet, type SheetAction} from '@components/organisms/ActionSheet';
 import {addMonths, type MonthKey} from '@domain/month/month';
 import type {PendingCard} from '@domain/routine/buildMonthChecklist';
@@ -67,11 +67,8 @@ export function PendingCardPanel({
             })}
           </Text>
         </View>
-        <IconButton
-          label={t('common.moreActions', {name: card.name})}
-          icon="dots-vertical"
-          size={22}
-          color="textSecondary"
+        <MoreActionsButton
+          name={card.name}
           onPress={() => openOverlay('actions')}
         />
       </View>

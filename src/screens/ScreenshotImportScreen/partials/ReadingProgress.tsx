@@ -2,13 +2,13 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AccessibilityInfo,
-  ActivityIndicator,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
 
 import {Icon} from '@components/atoms/Icon';
+import {LoadingIndicator} from '@components/atoms/LoadingIndicator';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Text} from '@components/atoms/Text';
 import {TextButton} from '@components/atoms/TextButton';
@@ -71,11 +71,7 @@ export function ReadingProgress({
       </View>
       <View style={styles.caption}>
         <View style={styles.title}>
-          <ActivityIndicator
-            accessible
-            accessibilityLabel={t('common.loading')}
-            color={colors.primary}
-          />
+          <LoadingIndicator />
           <Text role="heading" variant="heading">
             {title}
           </Text>

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
 import {IconBadge} from '@components/atoms/IconBadge';
+import {Spinner} from '@components/atoms/Spinner';
 import {ListRow} from '@components/molecules/ListRow';
 import {DeleteDialog} from '@components/organisms/DeleteDialog';
 import {useOverlay} from '@hooks/useOverlay';
-import {RowSpinner} from './RowSpinner';
 
 interface DeleteAllRowProps {
   isDeleting: boolean;
@@ -20,7 +20,7 @@ export function DeleteAllRow({isDeleting, onConfirm}: DeleteAllRowProps) {
         title={t('settings.deleteAll.action')}
         titleColor="error"
         leading={<IconBadge icon="trash-can-outline" tone="error" />}
-        trailing={isDeleting && <RowSpinner />}
+        trailing={isDeleting && <Spinner />}
         aria-busy={isDeleting}
         onPress={() => openOverlay('confirmation')}
       />

@@ -2,13 +2,13 @@ import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 
 import {IconBadge} from '@components/atoms/IconBadge';
+import {Spinner} from '@components/atoms/Spinner';
 import {ListRow} from '@components/molecules/ListRow';
 import {hasRecords} from '@domain/backup/summarizeImport';
 import type {UserData} from '@domain/userData/userData';
 import {useAppStore} from '@hooks/useAppStore';
 import {useUserData} from '@hooks/useUserData';
 import {useBackupExport} from '../useBackupExport';
-import {RowSpinner} from './RowSpinner';
 
 export function ExportRow() {
   const {t} = useTranslation();
@@ -26,7 +26,7 @@ export function ExportRow() {
           : t('backup.export.empty')
       }
       leading={<IconBadge icon="export-variant" />}
-      trailing={isExporting ? <RowSpinner /> : undefined}
+      trailing={isExporting ? <Spinner /> : undefined}
       aria-busy={isExporting}
       disabled={!canExport}
       onPress={exportBackup}

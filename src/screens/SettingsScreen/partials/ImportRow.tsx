@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
 import {IconBadge} from '@components/atoms/IconBadge';
+import {Spinner} from '@components/atoms/Spinner';
 import {ListRow} from '@components/molecules/ListRow';
 import {BackupImportDialog} from '@components/organisms/BackupImportDialog/BackupImportDialog';
 import {useBackupImport} from '@hooks/useBackupImport';
-import {RowSpinner} from './RowSpinner';
 
 export function ImportRow() {
   const {t} = useTranslation();
@@ -14,7 +14,7 @@ export function ImportRow() {
       <ListRow
         title={t('backup.import.action')}
         leading={<IconBadge icon="tray-arrow-down" />}
-        trailing={isImporting ? <RowSpinner /> : undefined}
+        trailing={isImporting ? <Spinner /> : undefined}
         aria-busy={isImporting}
         onPress={startImport}
       />
