@@ -2,6 +2,7 @@ import 'dayjs/locale/ru';
 
 import dayjs from 'dayjs';
 
+import {capitalizeText} from '@domain/category/capitalizeText';
 import type {MonthKey} from '@domain/month/month';
 import type {Language} from '@domain/text/language';
 
@@ -22,8 +23,7 @@ export function formatMonth(month: MonthKey, language: Language): string {
 
 /** "March" or "Март". */
 export function formatMonthTitle(month: MonthKey, language: Language): string {
-  const name = formatMonth(month, language);
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeText(formatMonth(month, language));
 }
 
 /** "March 2027" or "Март 2027". */

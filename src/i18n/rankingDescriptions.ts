@@ -43,5 +43,5 @@ export function describeMerchant(
   const category = standardCategory?.name[language];
   return isSavedMerchant(kind)
     ? joinDetails(code && t('mcc.code', {code}), category)
-    : t('mcc.shops.typicalCategory', {category});
+    : t('mcc.merchants.typicalCategory', {category});
 }

@@ -47,8 +47,8 @@ test('search', async ({page, t, locale, captureScreen}) => {
   await fillSearch(page, 'Pyaterochka');
   await pressRow(page, isRussian ? 'Пятёрочка' : 'Pyaterochka');
   await captureScreen('mcc-bundled-shop');
-  await pressButton(page, t('mcc.shops.correct'));
-  await page.getByText(t('mcc.shopEdit.newTitle')).waitFor();
+  await pressButton(page, t('mcc.merchants.correct'));
+  await page.getByText(t('mcc.merchantEdit.newTitle')).waitFor();
   await captureScreen('shop-edit-bundled');
 });
 
@@ -81,16 +81,16 @@ test('adding a code', async ({page, t, captureScreen}) => {
 
 test('new shop', async ({page, t, captureScreen}) => {
   await openMcc(page, 'write-error');
-  await pressRow(page, t('mcc.shops.addAnother'));
+  await pressRow(page, t('mcc.merchants.addAnother'));
   await captureScreen('shop-edit-new');
-  await fillField(page, t('mcc.shopEdit.code'), '58');
+  await fillField(page, t('mcc.merchantEdit.code'), '58');
   await pressButton(page, t('common.save'));
   await captureScreen('shop-edit-errors');
-  await pressButton(page, t('mcc.shopEdit.chooseCategory'));
+  await pressButton(page, t('mcc.merchantEdit.chooseCategory'));
   await captureScreen('shop-edit-category-picker');
   await selectOption(page, '');
   await fillField(page, t('common.name'), 'Zuzu');
-  await fillField(page, t('mcc.shopEdit.code'), '1234');
+  await fillField(page, t('mcc.merchantEdit.code'), '1234');
   await pressButton(page, t('common.save'));
   await captureScreen('shop-edit-write-error');
 });
@@ -98,9 +98,9 @@ test('new shop', async ({page, t, captureScreen}) => {
 test('saved shop', async ({page, t, captureScreen}) => {
   await openMcc(page);
   await pressRow(page, t('mcc.code', {code: '5411'}));
-  await pressButton(page, t('mcc.shopEdit.editTitle'));
-  await page.getByText(t('mcc.shopEdit.categorySources.code')).waitFor();
+  await pressButton(page, t('mcc.merchantEdit.editTitle'));
+  await page.getByText(t('mcc.merchantEdit.categorySources.code')).waitFor();
   await captureScreen('shop-edit');
-  await pressButton(page, t('mcc.shopEdit.delete'));
+  await pressButton(page, t('mcc.merchantEdit.delete'));
   await captureScreen('shop-edit-delete');
 });

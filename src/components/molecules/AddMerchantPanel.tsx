@@ -16,7 +16,7 @@ export function AddMerchantPanel({title, onPress}: AddMerchantPanelProps) {
     <Panel>
       <ListRow
         title={title}
-        subtitle={t('mcc.shops.saveHint')}
+        subtitle={t('mcc.merchants.saveHint')}
         leading={<IconBadge icon="store-plus" tone="accent" />}
         onPress={onPress}
       />

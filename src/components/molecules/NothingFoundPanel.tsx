@@ -29,7 +29,7 @@ export function NothingFoundPanel({
       </View>
       <Text color="textSecondary">{t('bestCard.unrecognized', {query})}</Text>
       <Button
-        label={t('mcc.shops.saveQuery')}
+        label={t('mcc.merchants.saveQuery')}
         icon="store-plus"
         onPress={onSaveAsMerchant}
       />

@@ -12,7 +12,7 @@ export function ShowMoreButton({hiddenCount, onPress}: ShowMoreButtonProps) {
   const {t} = useTranslation();
   return hiddenCount > 0 ? (
     <TextButton
-      label={t('mcc.shops.showMore', {hiddenCount})}
+      label={t('mcc.merchants.showMore', {hiddenCount})}
       icon="chevron-down"
       onPress={onPress}
     />

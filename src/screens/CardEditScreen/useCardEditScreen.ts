@@ -43,7 +43,7 @@ export function useCardEditScreen(cardId: string | undefined) {
         'bank',
         bank && t('common.textErrors.tooLong', {limit: MAX_NAME_LENGTH}),
       ],
-      ['last4', last4 && t('cards.edit.last4Error')],
+      ['last4', last4 && t('common.errors.fourDigits')],
       [
         'note',
         note && t('common.textErrors.tooLong', {limit: MAX_CARD_NOTE_LENGTH}),

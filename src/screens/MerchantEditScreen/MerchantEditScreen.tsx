@@ -23,11 +23,13 @@ export function MerchantEditScreen({
   return (
     <FormScreenLayout
       title={t(
-        params.merchantId ? 'mcc.shopEdit.editTitle' : 'mcc.shopEdit.newTitle',
+        params.merchantId
+          ? 'mcc.merchantEdit.editTitle'
+          : 'mcc.merchantEdit.newTitle',
       )}
       deleteButton={
         merchant && {
-          label: t('mcc.shopEdit.delete'),
+          label: t('mcc.merchantEdit.delete'),
           onPress: () => openOverlay('delete'),
         }
       }
@@ -49,7 +51,7 @@ export function MerchantEditScreen({
       <FormTextField
         control={control}
         name="mccCode"
-        label={t('mcc.shopEdit.code')}
+        label={t('mcc.merchantEdit.code')}
         autoComplete="off"
         inputMode="numeric"
         inputAccessoryViewButtonLabel={t('common.done')}
@@ -60,7 +62,7 @@ export function MerchantEditScreen({
       {merchant && overlay === 'delete' && (
         <DeleteDialog
           title={t('common.deleteTitle', {name: merchant.name})}
-          message={t('mcc.shopEdit.deleteMessage')}
+          message={t('mcc.merchantEdit.deleteMessage')}
           onConfirm={() => deleteMerchant(merchant.id)}
           onClose={closeOverlay}
         />

@@ -41,8 +41,8 @@ export function useMerchantEditScreen(params: StackParamList['MerchantEdit']) {
         'name',
         name && t(`common.textErrors.${name}`, {limit: MAX_NAME_LENGTH}),
       ],
-      ['mccCode', mccCode && t('mcc.shopEdit.codeError')],
-      ['categoryKey', categoryKey && t('mcc.shopEdit.categoryError')],
+      ['mccCode', mccCode && t('common.errors.fourDigits')],
+      ['categoryKey', categoryKey && t('mcc.merchantEdit.categoryError')],
     ]);
   }
 
@@ -58,7 +58,7 @@ export function useMerchantEditScreen(params: StackParamList['MerchantEdit']) {
     await (merchant
       ? actions.updateMerchant(merchant.id, result.draft)
       : actions.addMerchant(result.draft));
-    showToast(t('mcc.shopEdit.result', {name: result.draft.name}));
+    showToast(t('mcc.merchantEdit.result', {name: result.draft.name}));
     closeScreen();
   }
 

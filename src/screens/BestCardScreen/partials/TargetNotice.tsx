@@ -16,11 +16,11 @@ export function TargetNotice({target}: {target: PurchaseKind}) {
 
   if (target.type === 'merchant') {
     const message = isSavedMerchant(target)
-      ? t('mcc.shops.savedNotice', {
+      ? t('mcc.merchants.savedNotice', {
           name,
           description: describeMerchant(target, language, t),
         })
-      : t('mcc.shops.typicalNotice', {
+      : t('mcc.merchants.typicalNotice', {
           name,
           category: target.standardCategory?.name[language],
         });

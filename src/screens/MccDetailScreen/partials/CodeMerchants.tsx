@@ -37,12 +37,12 @@ export function CodeMerchants({code, merchantKinds}: CodeMerchantsProps) {
   return (
     <>
       <SectionHeader
-        title={t('mcc.shops.saved')}
+        title={t('mcc.merchants.saved')}
         variant="heading"
         accessory={
           hasMerchants && (
             <TextButton
-              label={t('mcc.shops.addAnother')}
+              label={t('mcc.merchants.addAnother')}
               onPress={addMerchant}
             />
           )
@@ -61,7 +61,7 @@ export function CodeMerchants({code, merchantKinds}: CodeMerchantsProps) {
         </RowPanel>
       ) : (
         <AddMerchantPanel
-          title={t('mcc.shops.saveQuery')}
+          title={t('mcc.merchants.saveQuery')}
           onPress={addMerchant}
         />
       )}

@@ -37,8 +37,8 @@ export function MerchantSheet({kind, onClose}: MerchantSheetProps) {
             <Button
               label={t(
                 isSavedMerchant(kind)
-                  ? 'mcc.shopEdit.editTitle'
-                  : 'mcc.shops.correct',
+                  ? 'mcc.merchantEdit.editTitle'
+                  : 'mcc.merchants.correct',
               )}
               icon="pencil"
               variant="secondary"

@@ -34,7 +34,10 @@ export function ReferenceHeader({query, result, onOpen}: ReferenceProps) {
       <Column style={styles.header}>
         <Notice message={t('mcc.introduction')} />
         {!hasSavedMerchants && (
-          <AddMerchantPanel title={t('mcc.shops.add')} onPress={addMerchant} />
+          <AddMerchantPanel
+            title={t('mcc.merchants.add')}
+            onPress={addMerchant}
+          />
         )}
       </Column>
     );

@@ -12,10 +12,10 @@ export function ReferenceSectionHeader({section}: {section: ReferenceSection}) {
     case 'savedMerchants':
       return (
         <SectionHeader
-          title={t('mcc.shops.saved')}
+          title={t('mcc.merchants.saved')}
           accessory={
             <TextButton
-              label={t('mcc.shops.addAnother')}
+              label={t('mcc.merchants.addAnother')}
               onPress={() => navigation.navigate('MerchantEdit', {})}
             />
           }
@@ -24,7 +24,7 @@ export function ReferenceSectionHeader({section}: {section: ReferenceSection}) {
     case 'categories':
       return <SectionHeader title={t('mcc.browse')} />;
     case 'foundMerchants':
-      return <SectionHeader title={t('mcc.shops.found')} />;
+      return <SectionHeader title={t('mcc.merchants.found')} />;
     case 'codes':
       return (
         <SectionHeader

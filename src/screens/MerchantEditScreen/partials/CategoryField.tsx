@@ -33,13 +33,13 @@ export function CategoryField({control}: MerchantFieldProps) {
         {category ? (
           <ListRow
             title={category.name[language]}
-            subtitle={t(`mcc.shopEdit.categorySources.${categorySource}`)}
+            subtitle={t(`mcc.merchantEdit.categorySources.${categorySource}`)}
             leading={<IconBadge icon={getCategoryIconName(category.icon)} />}
             onPress={categorySource === 'code' ? undefined : openPicker}
           />
         ) : (
           <ListRow
-            title={t('mcc.shopEdit.chooseCategory')}
+            title={t('mcc.merchantEdit.chooseCategory')}
             leading={
               <IconBadge
                 icon="shape"
@@ -57,7 +57,7 @@ export function CategoryField({control}: MerchantFieldProps) {
       )}
       {overlay === 'picker' && (
         <OptionSheet
-          title={t('mcc.shopEdit.chooseCategory')}
+          title={t('mcc.merchantEdit.chooseCategory')}
           options={listPurchaseCategories(language).map(option => ({
             value: option.key,
             title: option.name[language],

@@ -14,7 +14,7 @@ export function CodeHint({control}: MerchantFieldProps) {
     <CodeNotice code={code} />
   ) : (
     <Text variant="caption" color="textSecondary" style={styles.hint}>
-      {t('mcc.shopEdit.codeHint')}
+      {t('mcc.merchantEdit.codeHint')}
     </Text>
   );
 }

@@ -17,15 +17,15 @@ export function MerchantPreview({control}: MerchantFieldProps) {
     category?.name[language],
   );
   return (
-    <HeroPanel overline={t('mcc.shopEdit.overline')}>
+    <HeroPanel overline={t('mcc.merchantEdit.overline')}>
       <Text
         variant="headline"
         color={name ? 'onBrand' : 'onBrandSecondary'}
         numberOfLines={3}>
-        {name || t('mcc.shopEdit.namePlaceholder')}
+        {name || t('mcc.merchantEdit.namePlaceholder')}
       </Text>
       <BrandTag
-        label={details || t('mcc.shopEdit.noCategory')}
+        label={details || t('mcc.merchantEdit.noCategory')}
         icon={category ? getCategoryIconName(category.icon) : 'storefront'}
       />
     </HeroPanel>
