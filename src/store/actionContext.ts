@@ -1,7 +1,7 @@
 import type {Services} from '@services/Services';
+import type {TaskQueue} from '@services/TaskQueue';
 import type {AppStore} from './appState';
 import type {Repository} from './Repository';
-import type {TaskQueue} from './TaskQueue';
 
 /** What the groups of actions share. */
 export interface ActionContext {

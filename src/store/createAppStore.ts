@@ -3,6 +3,7 @@ import {createStore} from 'zustand/vanilla';
 import {getDayKey, getMonthKey} from '@domain/month/month';
 import {createDefaultSettings} from '@domain/settings/settings';
 import type {Services} from '@services/Services';
+import {TaskQueue} from '@services/TaskQueue';
 import type {ActionContext} from './actionContext';
 import type {AppActions, AppState, AppStore} from './appState';
 import {createCalendarActions} from './createCalendarActions';
@@ -15,7 +16,6 @@ import {
 } from './createWidgetPublisher';
 import {EMPTY_INDEXED_USER_DATA} from './indexUserData';
 import {Repository} from './Repository';
-import {TaskQueue} from './TaskQueue';
 
 /** Creates an empty store. Nothing is read until `actions.load` is called. */
 export function createAppStore(services: Services): AppStore {

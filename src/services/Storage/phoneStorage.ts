@@ -1,5 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
+import {TaskQueue} from '../TaskQueue';
 import {splitIntoChunks} from './splitIntoChunks';
 import type {Storage} from './Storage';
 
@@ -18,19 +19,11 @@ const KEY_SEPARATOR = '#';
 
 const database = createAsyncStorage('whichback');
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
 /**
  * Runs operations one at a time. Each takes several queries, so one write's
  * clean-up could otherwise remove the chunks of the next write.
  */
-function enqueueOperation<Result>(
-  operation: () => Promise<Result>,
-): Promise<Result> {
-  const result = lastOperation.then(operation, operation);
-  lastOperation = result;
-  return result;
-}
+const queue = new TaskQueue();
 
 function getCountKey(key: string): string {
   return `${key}${KEY_SEPARATOR}count`;
@@ -103,9 +96,9 @@ async function removeValue(key: string): Promise<void> {
 }
 
 export const phoneStorage: Storage = {
-  get: key => enqueueOperation(() => readValue(key)),
-  getAllKeys: () => enqueueOperation(listKeys),
-  set: (key, value) => enqueueOperation(() => writeValues({[key]: value})),
-  setMany: valuesByKey => enqueueOperation(() => writeValues(valuesByKey)),
-  remove: key => enqueueOperation(() => removeValue(key)),
+  get: key => queue.enqueue(() => readValue(key)),
+  getAllKeys: () => queue.enqueue(listKeys),
+  set: (key, value) => queue.enqueue(() => writeValues({[key]: value})),
+  setMany: valuesByKey => queue.enqueue(() => writeValues(valuesByKey)),
+  remove: key => queue.enqueue(() => removeValue(key)),
 };
