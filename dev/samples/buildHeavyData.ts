@@ -17,7 +17,7 @@ import type {UserData} from '@domain/userData/userData';
 import {buildCard, buildCategory, buildMerchant} from '@test/factories';
 import {
   buildCategoryName,
-  buildLocalShopName,
+  buildLocalMerchantName,
   getCyclicItem,
 } from './heavyNames';
 
@@ -60,7 +60,7 @@ export function buildHeavyData(
     merchants: Array.from({length: MERCHANT_COUNT}, (_, index) =>
       buildMerchant({
         id: createUuid(),
-        name: buildLocalShopName(index, getCyclicItem(LANGUAGES, index)),
+        name: buildLocalMerchantName(index, getCyclicItem(LANGUAGES, index)),
         mccCode: index % 3 === 0 ? null : '5411',
       }),
     ),

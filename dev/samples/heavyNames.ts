@@ -7,12 +7,12 @@ const CATEGORIES = STANDARD_CATEGORIES.filter(({isSuggested}) => isSuggested);
 const CONJUNCTIONS: Localized = {en: 'and', ru: 'и'};
 const PREPOSITIONS: Localized = {en: 'at', ru: 'в'};
 
-const SHOP_TYPES: Localized<string[]> = {
+const MERCHANT_TYPES: Localized<string[]> = {
   en: ['Deli', 'Garage', 'Studio', 'Market', 'Kitchen', 'Outlet', 'Salon'],
   ru: ['Лавка', 'Пекарня', 'Студия', 'Клиника', 'Кафе', 'Ателье', 'Салон'],
 };
 
-const SHOP_TITLES: Localized<string[]> = {
+const MERCHANT_TITLES: Localized<string[]> = {
   en: 'Alder Birch Cobalt Dune Ember Fern Grove Heron Ivy Juno Kite'.split(' '),
   ru: 'Астра Бриз Веста Гранат Дюна Ель Жасмин Заря Ива Клён Луч'.split(' '),
 };
@@ -32,9 +32,12 @@ function pickSkewedItem<Item>(items: readonly Item[], seed: number): Item {
   return getCyclicItem(items, Math.floor(fraction ** 2 * items.length));
 }
 
-/** Returns the name of a shop that the bundled data lacks. */
-export function buildLocalShopName(seed: number, language: Language): string {
-  return [SHOP_TYPES, SHOP_TITLES]
+/** Returns the name of a merchant that the bundled data lacks. */
+export function buildLocalMerchantName(
+  seed: number,
+  language: Language,
+): string {
+  return [MERCHANT_TYPES, MERCHANT_TITLES]
     .map(words => getCyclicItem(words[language], seed))
     .join(' ');
 }
@@ -50,7 +53,7 @@ export function buildCategoryName(seed: number, language: Language): string {
     chainName,
     `${name[language]} ${CONJUNCTIONS[language]} ${otherName.toLowerCase()}`,
     name[language],
-    buildLocalShopName(Math.floor(seed / 7), language),
+    buildLocalMerchantName(Math.floor(seed / 7), language),
     `${name[language]} ${PREPOSITIONS[language]} ${chainName}`,
   ];
   return getCyclicItem(forms, seed);

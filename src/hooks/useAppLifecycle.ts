@@ -7,7 +7,7 @@ import {useActions, useAppStore} from './useAppStore';
 
 const CLOCK_SYNC_INTERVAL_MS = 5000;
 
-/** Loads the store, keeps it in step with the device, and reports a failed widget write. */
+/** Loads the store, synchronises it with the device, and reports a failed widget write. */
 export function useAppLifecycle() {
   const {load, syncWithClock, refreshWidgets} = useActions();
   const language = useAppStore(state => state.language);

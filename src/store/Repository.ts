@@ -145,7 +145,7 @@ export class Repository {
   }
 }
 
-/** Lets a change that shortens the data through, so that a user over the limit can still delete. */
+/** Accepts any change that shortens the data, so that a user over the limit can still delete. */
 function assertWithinStorageLimit(storedTexts: Texts, changedTexts: Texts) {
   const isShrinking = COLLECTIONS.every(
     name =>

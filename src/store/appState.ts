@@ -67,7 +67,7 @@ export interface UserDataActions {
 export interface StorageActions {
   /** Never rejects: a failed read sets `loadStatus`. */
   load: () => Promise<void>;
-  /** Never rejects. Sets the unreadable text aside, so that later launches do not report it. */
+  /** Never rejects. Moves each corrupt text to its own key, so that later launches do not report it. */
   dismissCorruptDataNotice: () => Promise<void>;
   updateSettings: (update: SettingsUpdate) => Promise<void>;
   /** Returns the app to a fresh install, settings included. Also works after a failed load. */
@@ -77,7 +77,7 @@ export interface StorageActions {
 export interface CalendarActions {
   /** Stops at the first and last selectable months. */
   selectMonth: (month: MonthKey) => void;
-  /** Takes up the device's date and language. Never rejects. */
+  /** Updates the state from the device's date and language. Never rejects. */
   syncWithClock: () => Promise<void>;
 }
 

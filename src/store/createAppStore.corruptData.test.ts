@@ -4,7 +4,7 @@ import {loadStore, loadStoreFromStorage} from '@test/loadStore';
 
 const TRUNCATED_JSON = '[{"id":"card","na';
 
-function listKeptEntries(storage) {
+function listCorruptEntries(storage) {
   return [...storage.values].filter(([key]) => key.includes('corrupt'));
 }
 
@@ -24,7 +24,7 @@ test.each([TRUNCATED_JSON, '', 'null', '{}'])(
   },
 );
 
-test('an invalid record costs only itself', async () => {
+test('drops only the invalid records', async () => {
   const cards = [buildCard({id: 'invalid', last4: '12a4'}), null, buildCard()];
 
   const {getState} = await loadStore({cards});
@@ -50,7 +50,7 @@ test('keeps the raw text in the write that overwrites it', async () => {
   await actions.addCard(buildCardDraft());
 
   expect(storage.writtenKeys).toHaveLength(1);
-  expect(listKeptEntries(storage)).toEqual([
+  expect(listCorruptEntries(storage)).toEqual([
     [`whichback.v1.cards.corrupt.${clock.getNow().getTime()}`, TRUNCATED_JSON],
   ]);
 });
@@ -72,7 +72,7 @@ test('keeps the raw text when only a retried write succeeds', async () => {
   storage.isWriteFailing = false;
   await actions.addCard(buildCardDraft());
 
-  expect(listKeptEntries(storage)).toEqual([
+  expect(listCorruptEntries(storage)).toEqual([
     [expect.any(String), TRUNCATED_JSON],
   ]);
 });
@@ -85,7 +85,7 @@ describe('dismissing the notice', () => {
 
     await actions.dismissCorruptDataNotice();
 
-    expect(listKeptEntries(storage)).toEqual([
+    expect(listCorruptEntries(storage)).toEqual([
       [expect.any(String), JSON.stringify(cards)],
     ]);
   });

@@ -46,7 +46,7 @@ test('follows the day', async () => {
   expect(getState().today).toBe('2027-03-25');
 });
 
-test('leaves the state alone within one day', async () => {
+test('keeps the same state within one day', async () => {
   const {actions, clock, getState} = await loadStore();
   const state = getState();
 

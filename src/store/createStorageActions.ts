@@ -18,7 +18,7 @@ export function createStorageActions({
   publishWidgets,
   publishReminders,
 }: ActionContext): StorageActions {
-  async function load(): Promise<void> {
+  async function loadStoredValues(): Promise<void> {
     store.setState({loadStatus: 'loading'});
     const loaded = await repository.load().catch(() => null);
     if (!loaded) {
@@ -78,7 +78,7 @@ export function createStorageActions({
   }
 
   return {
-    load: () => queue.enqueue(load),
+    load: () => queue.enqueue(loadStoredValues),
     dismissCorruptDataNotice,
     updateSettings: queue.createAction(updateSettings),
     deleteAllData: () => queue.enqueue(deleteAllData),

@@ -7,7 +7,7 @@ interface ParsedValue<Value> {
   isCorrupt: boolean;
 }
 
-/** Validates records one by one, so that an invalid record costs only itself. */
+/** Validates records one by one, so that only the invalid records are dropped. */
 export function parseStoredRecords<Item>(
   text: string | undefined,
   schema: z.ZodType<Item>,

@@ -3,26 +3,26 @@ import {expect, type Page, test as baseTest} from '@playwright/test';
 /** Fails a test that logs a console error or sends a request to another origin. */
 export const test = baseTest.extend({
   page: async ({page, context, baseURL}, runTest) => {
-    const problems: string[] = [];
+    const errorMessages: string[] = [];
     page.on('pageerror', error =>
-      problems.push(`Uncaught error: ${error.message}`),
+      errorMessages.push(`Uncaught error: ${error.message}`),
     );
     page.on('console', message => {
       if (message.type() === 'error') {
-        problems.push(`Console error: ${message.text()}`);
+        errorMessages.push(`Console error: ${message.text()}`);
       }
     });
     await context.route(
       url => url.origin !== new URL(baseURL).origin,
       route => {
-        problems.push(`External request: ${route.request().url()}`);
+        errorMessages.push(`External request: ${route.request().url()}`);
         return route.abort();
       },
     );
 
     await runTest(page);
 
-    expect(problems).toEqual([]);
+    expect(errorMessages).toEqual([]);
   },
 });
 

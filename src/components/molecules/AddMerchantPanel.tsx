@@ -9,7 +9,7 @@ interface AddMerchantPanelProps {
   onPress: () => void;
 }
 
-/** Takes the place of an empty list of saved merchants. */
+/** Replaces an empty list of saved merchants. */
 export function AddMerchantPanel({title, onPress}: AddMerchantPanelProps) {
   const {t} = useTranslation();
   return (

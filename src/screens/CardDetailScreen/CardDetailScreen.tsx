@@ -22,7 +22,8 @@ export function CardDetailScreen({
 }: StackScreenProps<'CardDetail'>) {
   const {t} = useTranslation();
   const {cardId} = route.params;
-  const {card, categories, monthSwitcher, copy} = useCardDetailScreen(cardId);
+  const {card, categories, monthSwitcher, monthCopy} =
+    useCardDetailScreen(cardId);
   const {month} = monthSwitcher;
 
   if (!card) {
@@ -53,11 +54,11 @@ export function CardDetailScreen({
         variant="heading"
         accessory={<MonthSwitcher {...monthSwitcher} />}
       />
-      {copy.isMonthEmpty ? (
+      {monthCopy.isMonthEmpty ? (
         <EmptyMonthPanel
-          canCopyFromPrevious={copy.canCopyFromPrevious}
-          isCopying={copy.isCopying}
-          onCopyFromPrevious={copy.copyFromPrevious}
+          canCopyFromPrevious={monthCopy.canCopyFromPrevious}
+          isCopying={monthCopy.isCopying}
+          onCopyFromPrevious={monthCopy.copyFromPrevious}
         />
       ) : (
         <RowPanel>
@@ -77,11 +78,11 @@ export function CardDetailScreen({
         variant="secondary"
         onPress={() => navigation.navigate('CategoryEdit', {cardId, month})}
       />
-      {copy.canCopyToNext && (
+      {monthCopy.canCopyToNext && (
         <TextButton
           label={t('common.copy.toNext')}
           icon="calendar-arrow-right"
-          onPress={copy.copyToNext}
+          onPress={monthCopy.copyToNext}
         />
       )}
     </StackScreenLayout>

@@ -11,6 +11,6 @@ export function useCardDetailScreen(cardId: string) {
       selectCardCategories(state, cardId, state.selectedMonth),
     ),
     monthSwitcher: useMonthSwitcher(),
-    copy: useCopyMonth(cardId),
+    monthCopy: useCopyMonth(cardId),
   };
 }

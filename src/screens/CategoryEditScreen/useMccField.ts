@@ -7,6 +7,9 @@ import {countMccChips, formatMccRange} from '@domain/mcc/mccList';
 import {addMccText} from './addMccText';
 import type {CategoryFields} from './categoryFields';
 
+/** A change that adds a whole code at once is a paste, not a keystroke. */
+const MIN_PASTED_LENGTH = 4;
+
 export function useMccField() {
   const {t} = useTranslation();
   const {control, getValues, setValue, setError, clearErrors} =
@@ -46,7 +49,7 @@ export function useMccField() {
   }
 
   function changeText(text: string) {
-    const isPasted = text.length > textField.value.length + 3;
+    const isPasted = text.length - textField.value.length >= MIN_PASTED_LENGTH;
     // A space does not end a code, because a range may be typed as "3000 - 3299".
     if (isPasted || /[,;]$/.test(text)) {
       convertToChips(text);

@@ -14,7 +14,7 @@ import {
 
 const NAME_DEPENDENT_FIELDS = ['icon', 'mccList', 'status'] as const;
 
-/** Has no meaning, so resolving it builds every name index. */
+/** Matches nothing, so resolving it builds every name index. */
 const WARM_UP_NAME = 'zzz';
 
 type NameDefaults = Pick<
@@ -37,7 +37,7 @@ export function useNameDefaults(
   );
   const appliedDefaults = useRef<NameDefaults>(EMPTY_CATEGORY_FIELDS);
 
-  // Spares the first keystroke the indexing, without delaying the form's first frame.
+  // Builds the name indexes after the form's first frame and before the first keystroke.
   useEffect(() => {
     const timeout = setTimeout(() => suggestCategoryIcon(WARM_UP_NAME), 0);
     return () => clearTimeout(timeout);

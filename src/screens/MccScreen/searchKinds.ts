@@ -15,7 +15,7 @@ export interface FoundKinds {
   unknownCodeKind: PurchaseKind | null;
 }
 
-/** A stable object per code spares the rows that a keystroke keeps from rendering. */
+/** Returns one object per code, so that memoised rows do not render on each keystroke. */
 const getCodeKind = memoizeByName(createCodeKind);
 
 /** Returns the rows for typed text, or for a category that was picked to browse. */

@@ -4,7 +4,7 @@ import {buildMerchant} from '@test/factories';
 import {renderApp} from '@test/renderApp';
 import {fillField, openTab, pressButton, selectOption} from '@test/userActions';
 
-async function openShops() {
+async function openMerchantList() {
   const app = await renderApp({
     merchants: [
       buildMerchant({name: 'Corner market', categoryKey: 'groceries'}),
@@ -15,8 +15,8 @@ async function openShops() {
 }
 
 describe('a new shop', () => {
-  async function fillShop(name, mccCode) {
-    const app = await openShops();
+  async function fillNewMerchant(name, mccCode) {
+    const app = await openMerchantList();
     await pressButton('Add shop');
     await fillField('Name', name);
     await fillField('MCC (optional)', mccCode);
@@ -24,7 +24,7 @@ describe('a new shop', () => {
   }
 
   it('is saved with just a category', async () => {
-    const {readStoredValue} = await fillShop('Zuzu', '');
+    const {readStoredValue} = await fillNewMerchant('Zuzu', '');
 
     await pressButton('Choose a category');
     await selectOption('Flowers');
@@ -38,7 +38,7 @@ describe('a new shop', () => {
   });
 
   it('shows an error for each invalid field', async () => {
-    await fillShop('', '58');
+    await fillNewMerchant('', '58');
 
     await pressButton('Save');
 
@@ -52,7 +52,7 @@ describe('a new shop', () => {
   });
 
   it('is saved once a known code resolves the category error', async () => {
-    const {readStoredValue} = await fillShop('Zuzu', '');
+    const {readStoredValue} = await fillNewMerchant('Zuzu', '');
     await pressButton('Save');
 
     await fillField('MCC (optional)', '5814');
@@ -62,7 +62,7 @@ describe('a new shop', () => {
   });
 
   it('refuses a duplicate name', async () => {
-    await fillShop('corner MARKET', '5411');
+    await fillNewMerchant('corner MARKET', '5411');
 
     await pressButton('Save');
 
@@ -71,15 +71,15 @@ describe('a new shop', () => {
 });
 
 describe('a saved shop', () => {
-  async function editShop() {
-    const app = await openShops();
+  async function editMerchant() {
+    const app = await openMerchantList();
     await pressButton(/^Corner market/);
     await pressButton('Edit shop');
     return app;
   }
 
   it('takes the category of a known code', async () => {
-    await editShop();
+    await editMerchant();
 
     await fillField('MCC (optional)', '5814');
     await pressButton('Save');
@@ -88,7 +88,7 @@ describe('a saved shop', () => {
   });
 
   it('is deleted after a confirmation', async () => {
-    const {readStoredValue} = await editShop();
+    const {readStoredValue} = await editMerchant();
 
     await pressButton('Delete shop');
     await pressButton('Delete');

@@ -70,7 +70,7 @@ export function useReviewForm({review, onChange, onSave}: ReviewFormOptions) {
     [categories, onChange],
   );
 
-  // The field's own effect has run by now, so the request is spent.
+  // Child effects run first, so the field has already handled `focusRequest`.
   useEffect(() => setFocusRequest(null), [focusRequest]);
 
   function addRow() {

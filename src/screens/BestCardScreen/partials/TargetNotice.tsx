@@ -7,7 +7,7 @@ import {useResultNavigation} from '@hooks/useResultNavigation';
 import {describeMerchant} from '@i18n/rankingDescriptions';
 import {useLanguage} from '@i18n/useLanguage';
 
-/** Says what a queried code or merchant was taken to be, and opens it. */
+/** Describes the code or merchant that the query resolved to, and opens it. */
 export function TargetNotice({target}: {target: PurchaseKind}) {
   const {t} = useTranslation();
   const language = useLanguage();

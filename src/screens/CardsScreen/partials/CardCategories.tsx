@@ -16,7 +16,7 @@ interface CardCategoriesProps {
   displayMode: DisplayMode;
 }
 
-/** Renders after the month switcher and the display mode control have answered the tap. */
+/** Defers its props, so that the month switcher and the display mode control render first. */
 export function CardCategories(props: CardCategoriesProps) {
   const categories = useDeferredValue(props.categories);
   const displayMode = useDeferredValue(props.displayMode);

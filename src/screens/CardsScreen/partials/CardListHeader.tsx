@@ -21,12 +21,12 @@ export function CardListHeader() {
   const cards = useAppStore(state => state.cards);
   const categoriesByMonth = useAppStore(state => state.categoriesByMonth);
   const today = useAppStore(state => state.today);
-  const setup = useMemo(
+  const monthToSetUp = useMemo(
     () => findMonthToSetUp({cards, categoriesByMonth, today}),
     [cards, categoriesByMonth, today],
   );
 
-  if (month === currentMonth && !setup && !isMonthEmpty) {
+  if (month === currentMonth && !monthToSetUp && !isMonthEmpty) {
     return null;
   }
   return (
@@ -39,17 +39,17 @@ export function CardListHeader() {
           onPress={() => selectMonth(currentMonth)}
         />
       )}
-      {setup && (
+      {monthToSetUp && (
         <Notice
           message={t('routine.strip', {
-            count: setup.cards.length,
+            count: monthToSetUp.cards.length,
             total: cards.length,
-            month: setup.month,
+            month: monthToSetUp.month,
             context: cards.length === 1 ? 'onlyCard' : undefined,
           })}
           icon="calendar-edit"
           onPress={() =>
-            navigation.navigate('MonthSetup', {month: setup.month})
+            navigation.navigate('MonthSetup', {month: monthToSetUp.month})
           }
         />
       )}

@@ -16,7 +16,7 @@ interface MerchantSheetProps {
   onClose: () => void;
 }
 
-/** The user's cards for a saved or bundled merchant, and the way to its form. */
+/** The user's cards for a saved or bundled merchant, and a button that opens its form. */
 export function MerchantSheet({kind, onClose}: MerchantSheetProps) {
   const {t} = useTranslation();
   const language = useLanguage();

@@ -5,7 +5,7 @@ import type {ReviewRow} from '@domain/screenshot/review/reviewRow';
 import type {ReviewForm} from '../useReviewForm';
 import {ReviewRowItem} from './row/ReviewRowItem';
 
-/** More than fill a screen. The rest mount in an interruptible render after the first frame. */
+/** Exceeds one screen of rows. The rest mount in an interruptible render after the first frame. */
 const INITIAL_ROW_COUNT = 12;
 
 interface ReviewRowsProps {

@@ -7,7 +7,7 @@ import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
 import type {ResolvedRow} from '@domain/screenshot/review/resolveRow';
 
-/** The name's touch target lies above. The row's icon is the full-size way to the status. */
+/** Excludes the name's touch target above. `RowIconButton` is the full-size target for the status. */
 const HIT_SLOP = {bottom: 12};
 
 interface StatusButtonProps extends Pick<ResolvedRow, 'status' | 'condition'> {
