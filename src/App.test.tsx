@@ -7,7 +7,7 @@ import {createFakeServices} from '@test/fakes/createFakeServices';
 import {renderApp, settleApp} from '@test/renderApp';
 import {fillField, pressButton} from '@test/userActions';
 
-const data = {
+const DATA = {
   cards: [buildCard({name: 'Everyday'})],
   categories: [buildCategory()],
 };
@@ -27,7 +27,7 @@ describe('launch', () => {
   async function launchWithFailingRead() {
     const services = createFakeServices();
     services.storage.isReadFailing = true;
-    await renderApp(data, services);
+    await renderApp(DATA, services);
     return services;
   }
 
@@ -48,7 +48,7 @@ describe('launch', () => {
   });
 
   it('reports a corrupt value before it shows the readable data', async () => {
-    const {services, restartApp} = await renderApp(data);
+    const {services, restartApp} = await renderApp(DATA);
     services.storage.values.set(STORAGE_KEYS.categories, '[{');
 
     await restartApp();
@@ -62,7 +62,7 @@ describe('launch', () => {
 });
 
 it('follows a month change that happened while the app was suspended', async () => {
-  const {services} = await renderApp(data);
+  const {services} = await renderApp(DATA);
 
   services.clock.setNow(new Date('2027-04-01T08:00:00'));
   await emitEvent(AppState, 'change', 'active');
@@ -109,7 +109,7 @@ describe('a failed widget write', () => {
 
 describe('deep links', () => {
   it('opens Cards on the current month from another screen', async () => {
-    await renderApp(data);
+    await renderApp(DATA);
     await pressButton('Next month');
     await pressButton(/^Everyday/);
 
@@ -122,7 +122,7 @@ describe('deep links', () => {
   it('opens the checklist when a reminder launches the app', async () => {
     Linking.getInitialURL.mockResolvedValueOnce('whichback://setup/2027-04');
 
-    await renderApp(data);
+    await renderApp(DATA);
 
     expect(screen.getByText('Set up April')).toBeOnTheScreen();
   });

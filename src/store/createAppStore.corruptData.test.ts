@@ -8,7 +8,7 @@ function listCorruptEntries(storage) {
   return [...storage.values].filter(([key]) => key.includes('corrupt'));
 }
 
-test.each([TRUNCATED_JSON, '', 'null', '{}'])(
+it.each([TRUNCATED_JSON, '', 'null', '{}'])(
   'the value %j counts as absent and is reported',
   async cards => {
     const merchants = [buildMerchant()];
@@ -24,7 +24,7 @@ test.each([TRUNCATED_JSON, '', 'null', '{}'])(
   },
 );
 
-test('drops only the invalid records', async () => {
+it('drops only the invalid records', async () => {
   const cards = [buildCard({id: 'invalid', last4: '12a4'}), null, buildCard()];
 
   const {getState} = await loadStore({cards});
@@ -35,7 +35,7 @@ test('drops only the invalid records', async () => {
   });
 });
 
-test('corrupt settings give the defaults and are reported', async () => {
+it('corrupt settings give the defaults and are reported', async () => {
   const {getState} = await loadStore({settings: '{"displayMode":"ta'});
 
   expect(getState()).toMatchObject({
@@ -44,7 +44,7 @@ test('corrupt settings give the defaults and are reported', async () => {
   });
 });
 
-test('keeps the raw text in the write that overwrites it', async () => {
+it('keeps the raw text in the write that overwrites it', async () => {
   const {actions, clock, storage} = await loadStore({cards: TRUNCATED_JSON});
 
   await actions.addCard(buildCardDraft());
@@ -55,7 +55,7 @@ test('keeps the raw text in the write that overwrites it', async () => {
   ]);
 });
 
-test('keeps the raw text once', async () => {
+it('keeps the raw text once', async () => {
   const {actions, storage} = await loadStore({cards: TRUNCATED_JSON});
 
   await actions.addCard(buildCardDraft());
@@ -64,7 +64,7 @@ test('keeps the raw text once', async () => {
   expect(storage.writtenKeys[1]).toEqual(['whichback.v1.cards']);
 });
 
-test('keeps the raw text when only a retried write succeeds', async () => {
+it('keeps the raw text when only a retried write succeeds', async () => {
   const {actions, storage} = await loadStore({cards: TRUNCATED_JSON});
   storage.isWriteFailing = true;
   await expect(actions.addCard(buildCardDraft())).rejects.toThrow();
@@ -80,7 +80,7 @@ test('keeps the raw text when only a retried write succeeds', async () => {
 describe('dismissing the notice', () => {
   const cards = [buildCard(), null];
 
-  test('keeps the raw text', async () => {
+  it('keeps the raw text', async () => {
     const {actions, storage} = await loadStore({cards});
 
     await actions.dismissCorruptDataNotice();
@@ -90,7 +90,7 @@ describe('dismissing the notice', () => {
     ]);
   });
 
-  test('lasts after a restart, with the valid records', async () => {
+  it('lasts after a restart, with the valid records', async () => {
     const {actions, storage} = await loadStore({cards});
 
     await actions.dismissCorruptDataNotice();
@@ -102,7 +102,7 @@ describe('dismissing the notice', () => {
     });
   });
 
-  test('hides it even when storage is failing', async () => {
+  it('hides it even when storage is failing', async () => {
     const {actions, getState, storage} = await loadStore({cards});
     storage.isWriteFailing = true;
 
@@ -112,7 +112,7 @@ describe('dismissing the notice', () => {
   });
 });
 
-test('deleting all data leaves no corrupt text behind', async () => {
+it('deleting all data leaves no corrupt text behind', async () => {
   const {actions, storage} = await loadStore({
     cards: TRUNCATED_JSON,
     merchants: TRUNCATED_JSON,

@@ -3,7 +3,7 @@ import {createAppStore} from './createAppStore';
 
 jest.useFakeTimers();
 
-test('is ready to render in an earlier task than the first widget snapshot', async () => {
+it('is ready to render in an earlier task than the first widget snapshot', async () => {
   const services = createFakeServices();
   const {getState} = createAppStore(services);
 

@@ -10,24 +10,29 @@ import storedValues from '@test/fixtures/v1/storedValues.json';
 import {buildStorage, loadStore, loadStoreFromStorage} from '@test/loadStore';
 import {createAppStore} from './createAppStore';
 
-test('is loading until `load` completes', () => {
+it('is loading until `load` completes', () => {
   expect(createAppStore(createFakeServices()).getState().loadStatus).toBe(
     'loading',
   );
 });
 
-test('a fresh install is ready and empty, and writes nothing', async () => {
-  const {getState, storage} = await loadStore();
+it('a fresh install is ready and empty', async () => {
+  const {getState} = await loadStore();
 
   expect(getState()).toMatchObject({
     loadStatus: 'ready',
     cards: [],
     hasCorruptData: false,
   });
+});
+
+it('writes nothing on a fresh install', async () => {
+  const {storage} = await loadStore();
+
   expect(storage.writtenKeys).toEqual([]);
 });
 
-test('opens the values that version 1 stored, whole', async () => {
+it('opens the values that version 1 stored, whole', async () => {
   const storage = new FakeStorage();
   for (const [key, value] of Object.entries(storedValues)) {
     await storage.set(key, JSON.stringify(value));
@@ -44,7 +49,7 @@ test('opens the values that version 1 stored, whole', async () => {
   });
 });
 
-test('sorts cards by their sort index', async () => {
+it('sorts cards by their sort index', async () => {
   const {getState} = await loadStore({cards: buildCards('A', 'B').reverse()});
 
   expect(getState().cards.map(card => card.name)).toEqual(['A', 'B']);
@@ -57,13 +62,13 @@ describe('when a read rejects', () => {
     return loadStoreFromStorage(storage);
   }
 
-  test('loading fails', async () => {
+  it('loading fails', async () => {
     const {getState} = await loadUnreadableStore();
 
     expect(getState().loadStatus).toBe('failed');
   });
 
-  test.each([
+  it.each([
     ['addCard', buildCardDraft()],
     ['updateSettings', {displayMode: 'tags'}],
     ['replaceUserData', buildUserData()],
@@ -74,7 +79,7 @@ describe('when a read rejects', () => {
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  test('the widgets and reminders keep what they have', async () => {
+  it('the widgets and reminders keep what they have', async () => {
     const {actions, clock, widgetBridge, reminderScheduler} =
       await loadUnreadableStore();
 
@@ -85,7 +90,7 @@ describe('when a read rejects', () => {
     expect(reminderScheduler.schedules).toEqual([]);
   });
 
-  test('a retry loads the data', async () => {
+  it('a retry loads the data', async () => {
     const {actions, getState, storage} = await loadUnreadableStore();
 
     storage.isReadFailing = false;
@@ -98,7 +103,7 @@ describe('when a read rejects', () => {
   });
 });
 
-test('deleting all data recovers from a value that can never be read', async () => {
+it('deleting all data recovers from a value that can never be read', async () => {
   const storage = buildStorage({cards: [buildCard()]});
   jest.spyOn(storage, 'get').mockRejectedValue(new Error('Missing chunk.'));
   const {actions, getState} = await loadStoreFromStorage(storage);
@@ -111,14 +116,14 @@ test('deleting all data recovers from a value that can never be read', async () 
 describe('a category whose card is missing', () => {
   const orphan = buildCategory({cardId: 'missing'});
 
-  test('is left out of the state', async () => {
+  it('is left out of the state', async () => {
     const {getState} = await loadStore(buildUserData({categories: [orphan]}));
 
     expect(getState().categories).toEqual([]);
     expect(getState().categoriesByMonth.size).toBe(0);
   });
 
-  test('stays stored after a save', async () => {
+  it('stays stored after a save', async () => {
     const {actions, storage} = await loadStore(
       buildUserData({categories: [orphan]}),
     );

@@ -147,7 +147,7 @@ async function runOperation(app, {actionName, args, failingService}) {
   }
 }
 
-test('after a reload the data equals the last acknowledged state', async () => {
+it('after a reload the data equals the last acknowledged state', async () => {
   const property = fc.asyncProperty(operations, async sequence => {
     const app = await loadStore(buildInitialData());
     let acknowledgedState = getPersistedState(app);
@@ -165,7 +165,7 @@ test('after a reload the data equals the last acknowledged state', async () => {
   await fc.assert(property, RUN_PARAMETERS);
 });
 
-test.each([
+it.each([
   ['an id', row => row.id],
   [
     'a name, card and month',

@@ -4,7 +4,7 @@ import {buildCategory, buildMerchant} from '@test/factories';
 import {loadStore, loadStoreFromStorage} from '@test/loadStore';
 
 describe('updateSettings', () => {
-  test('changes add up and survive a restart', async () => {
+  it('changes add up and survive a restart', async () => {
     const {actions, storage} = await loadStore();
 
     await actions.updateSettings({displayMode: 'icons'});
@@ -17,7 +17,7 @@ describe('updateSettings', () => {
     });
   });
 
-  test('resolves the language', async () => {
+  it('resolves the language', async () => {
     const {actions, getState} = await loadStore();
 
     await actions.updateSettings({language: 'ru'});
@@ -25,7 +25,7 @@ describe('updateSettings', () => {
     expect(getState().language).toBe('ru');
   });
 
-  test('refuses a value that could not be loaded again', async () => {
+  it('refuses a value that could not be loaded again', async () => {
     const {actions} = await loadStore();
 
     await expect(
@@ -49,7 +49,7 @@ describe('deleteAllData', () => {
     return app;
   }
 
-  test('leaves a fresh install, also after a restart', async () => {
+  it('leaves a fresh install, also after a restart', async () => {
     const {getState, storage} = await loadAndDeleteAllData();
 
     const restarted = await loadStoreFromStorage(storage);
@@ -64,19 +64,19 @@ describe('deleteAllData', () => {
     expect(restarted.getState()).toMatchObject(expected);
   });
 
-  test('clears the widgets', async () => {
+  it('clears the widgets', async () => {
     const {widgetBridge} = await loadAndDeleteAllData();
 
     expect(widgetBridge.displayedSnapshot.cards).toEqual([]);
   });
 
-  test('cancels the reminders', async () => {
+  it('cancels the reminders', async () => {
     const {reminderScheduler} = await loadAndDeleteAllData();
 
     expect(reminderScheduler.reminders).toEqual([]);
   });
 
-  test('deletes exported backups and picked images', async () => {
+  it('deletes exported backups and picked images', async () => {
     const {backupFileService, photoPicker} = await loadAndDeleteAllData();
 
     expect(backupFileService.deleteCallCount).toBe(1);

@@ -9,7 +9,7 @@ import {
 import {buildCards, buildCategory, buildMerchant} from '@test/factories';
 import {loadStore} from '@test/loadStore';
 
-test("a new record has a UUID and the clock's time", async () => {
+it("a new record has a UUID and the clock's time", async () => {
   const {actions, clock} = await loadStore();
 
   const card = await actions.addCard(buildCardDraft());
@@ -18,7 +18,7 @@ test("a new record has a UUID and the clock's time", async () => {
   expect(card.createdAt).toBe(clock.getNow().toISOString());
 });
 
-test('writes only the collection that changed', async () => {
+it('writes only the collection that changed', async () => {
   const {actions, storage} = await loadStore(buildUserData());
 
   await actions.addCategory(buildCategoryDraft(), '2027-06');
@@ -26,7 +26,7 @@ test('writes only the collection that changed', async () => {
   expect(storage.writtenKeys).toEqual([['whichback.v1.categories']]);
 });
 
-test('writes a change to several collections at once', async () => {
+it('writes a change to several collections at once', async () => {
   const {actions, storage} = await loadStore(
     buildUserData({categories: [buildCategory()]}),
   );
@@ -38,7 +38,7 @@ test('writes a change to several collections at once', async () => {
   ]);
 });
 
-test('replaces all user data in one write', async () => {
+it('replaces all user data in one write', async () => {
   const {actions, getState, storage} = await loadStore(
     buildUserData({merchants: [buildMerchant()]}),
   );
@@ -54,7 +54,7 @@ test('replaces all user data in one write', async () => {
   expect(storage.writtenKeys).toHaveLength(1);
 });
 
-test('a failed write rejects and leaves the state as it was', async () => {
+it('a failed write rejects and leaves the state as it was', async () => {
   const {actions, getState, storage} = await loadStore();
   const state = getState();
   storage.isWriteFailing = true;
@@ -66,7 +66,7 @@ test('a failed write rejects and leaves the state as it was', async () => {
 });
 
 describe('overlapping calls', () => {
-  test('each builds on the result of the last', async () => {
+  it('each builds on the result of the last', async () => {
     const {actions, getState} = await loadStore();
 
     await Promise.all(
@@ -76,7 +76,7 @@ describe('overlapping calls', () => {
     expect(getState().cards.map(card => card.name)).toEqual(['A', 'B', 'C']);
   });
 
-  test('a refused change does not stop the next', async () => {
+  it('a refused change does not stop the next', async () => {
     const {actions} = await loadStore();
 
     const outcomes = await Promise.allSettled([
@@ -90,7 +90,7 @@ describe('overlapping calls', () => {
     ]);
   });
 
-  test('a double tap saves once', async () => {
+  it('a double tap saves once', async () => {
     const {actions, getState} = await loadStore();
 
     const [first, second] = await Promise.all([
@@ -102,7 +102,7 @@ describe('overlapping calls', () => {
     expect(getState().cards).toEqual([first]);
   });
 
-  test('the same call after the first has finished is not a double tap', async () => {
+  it('the same call after the first has finished is not a double tap', async () => {
     const {actions, getState} = await loadStore();
 
     await actions.addCard(buildCardDraft());
@@ -111,7 +111,7 @@ describe('overlapping calls', () => {
     expect(getState().cards).toHaveLength(2);
   });
 
-  test('returning to an earlier pending value is not a double tap', async () => {
+  it('returning to an earlier pending value is not a double tap', async () => {
     const {actions, getState} = await loadStore();
 
     await Promise.all(
@@ -132,7 +132,7 @@ describe('the storage limit', () => {
     ],
   });
 
-  test('refuses data over 20 MB', async () => {
+  it('refuses data over 20 MB', async () => {
     const {actions, storage} = await loadStore();
 
     await expect(actions.replaceUserData(oversizedData)).rejects.toMatchObject({
@@ -141,7 +141,7 @@ describe('the storage limit', () => {
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  test('counts all collections together', async () => {
+  it('counts all collections together', async () => {
     const {actions} = await loadStore(oversizedData);
 
     await expect(actions.addCard(buildCardDraft())).rejects.toMatchObject({
@@ -149,7 +149,7 @@ describe('the storage limit', () => {
     });
   });
 
-  test('allows a deletion that leaves the data over the limit', async () => {
+  it('allows a deletion that leaves the data over the limit', async () => {
     const {actions, getState} = await loadStore(oversizedData);
 
     await actions.deleteCategory('small', 'month');

@@ -1,7 +1,7 @@
 import {createDefaultSettings} from '@domain/settings/settings';
 import {loadStore} from '@test/loadStore';
 
-test('selects the current month at launch, not the stored one', async () => {
+it('selects the current month at launch, not the stored one', async () => {
   const {getState} = await loadStore({
     settings: createDefaultSettings('2026-11'),
   });
@@ -9,7 +9,7 @@ test('selects the current month at launch, not the stored one', async () => {
   expect(getState().selectedMonth).toBe('2027-03');
 });
 
-test.each([
+it.each([
   ['2027-05', '2027-05'],
   ['2028-04', '2028-03'],
 ])('asked for %s, selects %s at once', async (month, expected) => {
@@ -20,7 +20,7 @@ test.each([
   expect(getState().selectedMonth).toBe(expected);
 });
 
-test.each([
+it.each([
   ['2027-03', '2027-04'],
   ['2027-01', '2027-01'],
   ['2025-03', '2025-04'],
@@ -37,7 +37,7 @@ test.each([
   });
 });
 
-test('follows the day', async () => {
+it('follows the day', async () => {
   const {actions, clock, getState} = await loadStore();
 
   clock.setNow(new Date('2027-03-25T00:00'));
@@ -46,7 +46,7 @@ test('follows the day', async () => {
   expect(getState().today).toBe('2027-03-25');
 });
 
-test('keeps the same state within one day', async () => {
+it('keeps the same state within one day', async () => {
   const {actions, clock, getState} = await loadStore();
   const state = getState();
 
@@ -56,7 +56,7 @@ test('keeps the same state within one day', async () => {
   expect(getState()).toBe(state);
 });
 
-test("follows the device's language, in the widgets too", async () => {
+it("follows the device's language, in the widgets too", async () => {
   const {actions, getState, widgetBridge} = await loadStore();
   const spy = jest
     .spyOn(Intl, 'DateTimeFormat')

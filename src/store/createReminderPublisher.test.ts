@@ -16,7 +16,7 @@ function loadStoreWithReminder() {
   });
 }
 
-test("schedules a reminder that opens the next month's checklist", async () => {
+it("schedules a reminder that opens the next month's checklist", async () => {
   const {reminderScheduler} = await loadStoreWithReminder();
 
   expect(reminderScheduler.reminders[0]).toMatchObject({
@@ -29,13 +29,13 @@ test("schedules a reminder that opens the next month's checklist", async () => {
   });
 });
 
-test('gives each reminder its own id', async () => {
+it('gives each reminder its own id', async () => {
   const {reminderScheduler} = await loadStoreWithReminder();
 
   expect(new Set(reminderScheduler.reminders.map(({id}) => id)).size).toBe(12);
 });
 
-test('translates the schedule when the language changes', async () => {
+it('translates the schedule when the language changes', async () => {
   const {actions, reminderScheduler} = await loadStoreWithReminder();
 
   await actions.updateSettings({language: 'ru'});
@@ -46,7 +46,7 @@ test('translates the schedule when the language changes', async () => {
   expect(reminderScheduler.reminders[0].title).toBe('Категории на апрель');
 });
 
-test('drops the reminder of a month once it is set up', async () => {
+it('drops the reminder of a month once it is set up', async () => {
   const {actions, reminderScheduler} = await loadStoreWithReminder();
 
   await actions.copyMonth(MARCH_TO_APRIL);
@@ -54,7 +54,7 @@ test('drops the reminder of a month once it is set up', async () => {
   expect(reminderScheduler.reminders[0].url).toBe('whichback://setup/2027-05');
 });
 
-test('cancels all reminders when turned off', async () => {
+it('cancels all reminders when turned off', async () => {
   const {actions, reminderScheduler} = await loadStoreWithReminder();
 
   await actions.updateSettings({reminder: {isEnabled: false, dayOfMonth: 28}});
@@ -62,7 +62,7 @@ test('cancels all reminders when turned off', async () => {
   expect(reminderScheduler.reminders).toEqual([]);
 });
 
-test('does not replace an unchanged schedule', async () => {
+it('does not replace an unchanged schedule', async () => {
   const {actions, reminderScheduler} = await loadStoreWithReminder();
 
   await actions.updateCard('card', buildCardDraft({name: 'Salary'}));
@@ -70,7 +70,7 @@ test('does not replace an unchanged schedule', async () => {
   expect(reminderScheduler.schedules).toHaveLength(1);
 });
 
-test('a failed schedule is in the state and does not fail the save', async () => {
+it('a failed schedule is in the state and does not fail the save', async () => {
   const {actions, getState, reminderScheduler} = await loadStoreWithReminder();
   reminderScheduler.isWriteFailing = true;
 
@@ -80,7 +80,7 @@ test('a failed schedule is in the state and does not fail the save', async () =>
   expect(getState().hasReminderError).toBe(true);
 });
 
-test('a retry replaces the schedule and clears the error', async () => {
+it('a retry replaces the schedule and clears the error', async () => {
   const {actions, getState, reminderScheduler} = await loadStoreWithReminder();
   reminderScheduler.isWriteFailing = true;
   await actions.copyMonth(MARCH_TO_APRIL);

@@ -6,7 +6,7 @@ import {
 import {buildCards} from '@test/factories';
 import {loadStore} from '@test/loadStore';
 
-test('a fresh install asks for cards', async () => {
+it('a fresh install asks for cards', async () => {
   const {widgetBridge} = await loadStore();
 
   expect(widgetBridge.displayedSnapshot).toMatchObject({
@@ -19,7 +19,7 @@ test('a fresh install asks for cards', async () => {
   });
 });
 
-test('shows a saved category', async () => {
+it('shows a saved category', async () => {
   const {actions, widgetBridge} = await loadStore(buildUserData());
 
   await actions.addCategory(
@@ -32,7 +32,7 @@ test('shows a saved category', async () => {
   ]);
 });
 
-test('shows a new card order', async () => {
+it('shows a new card order', async () => {
   const {actions, widgetBridge} = await loadStore({
     cards: buildCards('A', 'B'),
   });
@@ -45,7 +45,7 @@ test('shows a new card order', async () => {
   ]);
 });
 
-test('shows a new language', async () => {
+it('shows a new language', async () => {
   const {actions, widgetBridge} = await loadStore(buildUserData());
   await actions.addCategory(buildCategoryDraft({percent: 5.5}), null);
 
@@ -57,7 +57,7 @@ test('shows a new language', async () => {
   });
 });
 
-test('shows a new month', async () => {
+it('shows a new month', async () => {
   const {actions, clock, widgetBridge} = await loadStore();
 
   clock.setNow(new Date('2027-04-01T00:00'));
@@ -66,7 +66,7 @@ test('shows a new month', async () => {
   expect(widgetBridge.displayedSnapshot.month).toBe('2027-04');
 });
 
-test('a setting that widgets do not show causes no reload', async () => {
+it('a setting that widgets do not show causes no reload', async () => {
   const {actions, widgetBridge} = await loadStore();
 
   await actions.updateSettings({displayMode: 'tags'});
@@ -82,7 +82,7 @@ describe('when only the widget write fails', () => {
     return app;
   }
 
-  test('the change succeeds and the error is in the state', async () => {
+  it('the change succeeds and the error is in the state', async () => {
     const {getState} = await addCardWithFailingWidgets();
 
     expect(getState()).toMatchObject({
@@ -91,7 +91,7 @@ describe('when only the widget write fails', () => {
     });
   });
 
-  test('a retry writes the snapshot and clears the error', async () => {
+  it('a retry writes the snapshot and clears the error', async () => {
     const {actions, getState, widgetBridge} = await addCardWithFailingWidgets();
 
     widgetBridge.isWriteFailing = false;

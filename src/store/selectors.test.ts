@@ -13,7 +13,7 @@ const DATA = {
   ],
 };
 
-test("selects one month's categories of all cards", async () => {
+it("selects one month's categories of all cards", async () => {
   const {getState} = await loadStore(DATA);
 
   expect(
@@ -21,7 +21,7 @@ test("selects one month's categories of all cards", async () => {
   ).toEqual(['Taxi', 'Cafes', 'Fuel']);
 });
 
-test("selects a card's categories, highest percent first", async () => {
+it("selects a card's categories, highest percent first", async () => {
   const {getState} = await loadStore(DATA);
 
   expect(
@@ -29,7 +29,7 @@ test("selects a card's categories, highest percent first", async () => {
   ).toEqual(['Cafes', 'Taxi']);
 });
 
-test('selects an edited category', async () => {
+it('selects an edited category', async () => {
   const {actions, getState} = await loadStore(DATA);
 
   await actions.setCategoryStatus('taxi', 'capReached', 'month');
@@ -39,7 +39,7 @@ test('selects an edited category', async () => {
   );
 });
 
-test.each([
+it.each([
   ['the cards', state => state.cards],
   ['another month', state => selectMonthCategories(state, '2027-04')],
   ['an empty month', state => selectMonthCategories(state, '2027-05')],
@@ -60,7 +60,7 @@ test.each([
   expect(select(getState())).toBe(expected);
 });
 
-test.each([
+it.each([
   ['another card', state => state.cards[1]],
   ['the categories', state => state.categories],
   ['a month', state => selectMonthCategories(state, '2027-03')],

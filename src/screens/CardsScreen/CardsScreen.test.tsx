@@ -5,7 +5,7 @@ import {renderApp, settleApp} from '@test/renderApp';
 import {fillField, openTab, pressButton, selectOption} from '@test/userActions';
 import * as cardListItemModule from './partials/CardListItem';
 
-const data = {
+const DATA = {
   cards: buildCards('Salary', 'Travel'),
   categories: [
     buildCategory({cardId: 'Salary', name: 'Groceries'}),
@@ -21,7 +21,7 @@ function listCardNames() {
 
 describe('the month switcher', () => {
   it('stops 12 months ahead', async () => {
-    await renderApp(data);
+    await renderApp(DATA);
     await pressButton(/Choose a month/);
     await pressButton('Next year');
 
@@ -31,7 +31,7 @@ describe('the month switcher', () => {
   });
 
   it('offers a way back to the current month', async () => {
-    await renderApp(data);
+    await renderApp(DATA);
     await pressButton('Previous month');
 
     await pressButton('Back to March');
@@ -49,7 +49,7 @@ describe('an empty month', () => {
   });
 
   it('is filled by "Copy from previous month"', async () => {
-    await renderApp(data);
+    await renderApp(DATA);
     await pressButton('Next month');
 
     await pressButton('Copy from previous month');
@@ -67,7 +67,7 @@ describe('reordering', () => {
   }
 
   it('works through an accessibility action', async () => {
-    await renderApp(data);
+    await renderApp(DATA);
 
     await moveTravelCardUp();
 
@@ -75,7 +75,7 @@ describe('reordering', () => {
   });
 
   it('returns to the stored order when the write fails', async () => {
-    const {services} = await renderApp(data);
+    const {services} = await renderApp(DATA);
     services.storage.isWriteFailing = true;
 
     await moveTravelCardUp();
@@ -85,7 +85,7 @@ describe('reordering', () => {
 });
 
 it('adds a category to the card chosen in the "+" sheet', async () => {
-  await renderApp(data);
+  await renderApp(DATA);
   await pressButton('Add');
   await pressButton(/^Add category/);
   await selectOption('Travel');
@@ -100,7 +100,7 @@ it('adds a category to the card chosen in the "+" sheet', async () => {
 });
 
 it('adds to the current month from another tab', async () => {
-  await renderApp(data);
+  await renderApp(DATA);
   await pressButton('Next month');
   await openTab('Best card');
 
@@ -111,7 +111,7 @@ it('adds to the current month from another tab', async () => {
 
 it('re-renders only the card whose category was edited', async () => {
   const renderCard = jest.spyOn(cardListItemModule, 'CardListItem');
-  await renderApp(data);
+  await renderApp(DATA);
   await pressButton(/^Travel/);
   await pressButton('Taxi 5%');
   await fillField('Percentage', '7');

@@ -135,7 +135,17 @@ it('saves only the rows that answered the selection question', async () => {
 });
 
 describe('Help me choose', () => {
-  it("prefills the heading's limit and gives each offer its reason", async () => {
+  it("prefills the heading's limit", async () => {
+    await startImport([
+      ['Choose 2 categories', 'Fuel 5%', 'Hotels 9%', 'Groceries 3%'],
+    ]);
+
+    await pressButton('Help me choose 2 of 3');
+
+    expect(screen.getByRole('radio', {name: 'Pick 2'})).toBeChecked();
+  });
+
+  it('gives each offer its reason', async () => {
     await startImport(
       [['Choose 2 categories', 'Fuel 5%', 'Hotels 9%', 'Groceries 3%']],
       [
@@ -146,7 +156,6 @@ describe('Help me choose', () => {
 
     await pressButton('Help me choose 2 of 3');
 
-    expect(screen.getByRole('radio', {name: 'Pick 2'})).toBeChecked();
     expect(screen.getByText('+2% over Salary')).toBeOnTheScreen();
     expect(screen.getByText('Salary already pays 10%')).toBeOnTheScreen();
     expect(screen.getByText('No other card covers this')).toBeOnTheScreen();
