@@ -1,21 +1,10 @@
 import {createAppStore} from '@store/createAppStore';
+import {buildStoredValues, type ValuesByName} from './fakes/buildStoredValues';
 import {createFakeServices} from './fakes/createFakeServices';
 import {FakeStorage} from './fakes/FakeStorage';
 
-/** A string is stored as it is, and any other value as JSON. */
-type StoredValues = Partial<
-  Record<'cards' | 'categories' | 'merchants' | 'settings', unknown>
->;
-
-export function buildStorage(values: StoredValues): FakeStorage {
-  return new FakeStorage(
-    Object.fromEntries(
-      Object.entries(values).map(([name, value]) => [
-        `whichback.v1.${name}`,
-        typeof value === 'string' ? value : JSON.stringify(value),
-      ]),
-    ),
-  );
+export function buildStorage(values: ValuesByName): FakeStorage {
+  return new FakeStorage(buildStoredValues(values));
 }
 
 /** Launches a store on `storage`, as a restart of the app does. */
@@ -27,6 +16,6 @@ export async function loadStoreFromStorage(storage: FakeStorage) {
   return {...services, actions, getState};
 }
 
-export function loadStore(values: StoredValues = {}) {
+export function loadStore(values: ValuesByName = {}) {
   return loadStoreFromStorage(buildStorage(values));
 }

@@ -21,12 +21,10 @@ export async function settleApp() {
 
 /** Launches the whole app on fakes. Pass `services` to arrange them before launch. */
 export async function renderApp(
-  data?: Partial<UserData>,
+  data: Partial<UserData> = {},
   services = createFakeServices(),
 ) {
-  for (const [key, value] of Object.entries(
-    data ? buildStoredValues(data) : {},
-  )) {
+  for (const [key, value] of Object.entries(buildStoredValues(data))) {
     services.storage.values.set(key, value);
   }
   const {unmount} = render(<App services={services} />);
@@ -37,7 +35,7 @@ export async function renderApp(
     /** Launches the app again on the same storage. */
     restartApp() {
       unmount();
-      return renderApp(undefined, services);
+      return renderApp({}, services);
     },
     readStoredValue(name: keyof typeof STORAGE_KEYS) {
       return JSON.parse(

@@ -28,3 +28,11 @@ export async function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await settleApp();
 }
+
+export async function dragCard(
+  name: string,
+  indexes: {from: number; to: number},
+) {
+  fireEvent(screen.getByText(name), 'dragEnd', indexes);
+  await settleApp();
+}

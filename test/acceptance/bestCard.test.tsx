@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildCards, buildCategory} from '@test/factories';
+import {listTexts} from '@test/listTexts';
 import {renderApp} from '@test/renderApp';
 import {fillField, openTab} from '@test/userActions';
 
@@ -17,7 +18,7 @@ async function searchBestCard(query: string) {
 }
 
 function listCardNames() {
-  return screen.getAllByText(/^Card [AB]$/).map(text => text.props.children);
+  return listTexts(/^Card [AB]$/);
 }
 
 describe('6. Best card ranking', () => {

@@ -1,8 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {buildCard, buildCards, buildCategory} from '@test/factories';
-import {renderApp, settleApp} from '@test/renderApp';
-import {fillField, pressButton, selectOption} from '@test/userActions';
+import {listTexts} from '@test/listTexts';
+import {renderApp} from '@test/renderApp';
+import {
+  dragCard,
+  fillField,
+  pressButton,
+  selectOption,
+} from '@test/userActions';
 
 describe('1. Empty start', () => {
   it('shows "No cards yet"', async () => {
@@ -137,8 +143,7 @@ describe('10. Reorder and widget', () => {
     const app = await renderApp({
       cards: buildCards('Card A', 'Card B', 'Card C'),
     });
-    fireEvent(screen.getByText('Card C'), 'dragEnd', {from: 2, to: 0});
-    await settleApp();
+    await dragCard('Card C', {from: 2, to: 0});
     return app;
   }
 
@@ -147,9 +152,7 @@ describe('10. Reorder and widget', () => {
 
     await restartApp();
 
-    expect(
-      screen.getAllByText(/^Card [A-C]$/).map(text => text.props.children),
-    ).toEqual(['Card C', 'Card A', 'Card B']);
+    expect(listTexts(/^Card [A-C]$/)).toEqual(['Card C', 'Card A', 'Card B']);
   });
 
   it('gives the widgets the new order', async () => {

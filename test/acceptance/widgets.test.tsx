@@ -2,8 +2,8 @@ import {act, fireEvent, screen, within} from '@testing-library/react-native';
 
 import {buildCard, buildCards, buildCategory} from '@test/factories';
 import {createFakeServices} from '@test/fakes/createFakeServices';
-import {renderApp, settleApp} from '@test/renderApp';
-import {openTab, pressButton} from '@test/userActions';
+import {renderApp} from '@test/renderApp';
+import {dragCard, openTab, pressButton} from '@test/userActions';
 
 const SIZES = ['Small', 'Medium', 'Large'];
 
@@ -39,8 +39,7 @@ describe('1. Empty start', () => {
 describe('10. Reorder and widget', () => {
   it('shows the new order in the medium widget after a restart', async () => {
     const {restartApp} = await renderApp({cards: buildCards('A', 'B', 'C')});
-    fireEvent(screen.getByText('C'), 'dragEnd', {from: 2, to: 0});
-    await settleApp();
+    await dragCard('C', {from: 2, to: 0});
 
     await restartApp();
     await openWidgets();

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {expect} from '@playwright/test';
 
-import {openTab, pressButton, pressRow} from './actions';
+import {fillSearch, openTab, pressButton, pressRow} from './actions';
 import {buildJsonFile, pickBackupFile} from './backupActions';
 import {openScenario, test} from './fixtures';
 
@@ -42,7 +42,7 @@ async function readBestCardAnswers(page) {
   const heading = page.getByRole('heading', {name: 'Pay with'});
   const answers = [];
   for (const query of QUERIES) {
-    await page.getByRole('searchbox').fill(query);
+    await fillSearch(page, query);
     answers.push(await heading.locator('..').innerText());
     await pressButton(page, 'Clear search');
     await expect(heading).toBeHidden();

@@ -1,6 +1,5 @@
-import {screen} from '@testing-library/react-native';
-
 import {buildCard, buildCategory} from '@test/factories';
+import {listTexts} from '@test/listTexts';
 import {renderApp} from '@test/renderApp';
 import {pressButton} from '@test/userActions';
 
@@ -22,9 +21,7 @@ it('lists the highest percentage first', async () => {
     buildCategory({name: 'Hotels', percent: 10}),
   ]);
 
-  expect(
-    screen.getAllByText(/^(Taxi|Hotels)$/).map(text => text.props.children),
-  ).toEqual(['Hotels', 'Taxi']);
+  expect(listTexts(/^(Taxi|Hotels)$/)).toEqual(['Hotels', 'Taxi']);
 });
 
 it('copies only this card to the next month', async () => {

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildCard, buildCards, buildCategory} from '@test/factories';
+import {listTexts} from '@test/listTexts';
 import {renderApp, settleApp} from '@test/renderApp';
 import {fillField, openTab, pressButton, selectOption} from '@test/userActions';
 import * as cardListItemModule from './partials/CardListItem';
@@ -14,9 +15,7 @@ const DATA = {
 };
 
 function listCardNames() {
-  return screen
-    .getAllByText(/^(Salary|Travel)$/)
-    .map(text => text.props.children);
+  return listTexts(/^(Salary|Travel)$/);
 }
 
 describe('the month switcher', () => {
