@@ -8,7 +8,7 @@ const PASS = {...IMAGE, left: 0, top: 0, scale: 1, pageSegmentationMode: 11};
 
 /** Returns the readings of a name and, beside it, of one word by several passes. */
 function buildReadings(passResults) {
-  const box = {left: 900, top: 300, width: 95, height: 32};
+  const box = {left: 900, top: 300, width: 85, height: 32};
   return [
     ...createReadings(
       buildWords('Coffee shops', 200, 300),
@@ -124,7 +124,7 @@ describe('planRetryPasses', () => {
 
     const leftEdges = planRetryPasses(readings, IMAGE).map(pass => pass.left);
 
-    expect(new Set(leftEdges)).toEqual(new Set([878]));
+    expect(leftEdges).toEqual([880, 880, 880]);
   });
 
   it('keeps a padded region inside the image', () => {
