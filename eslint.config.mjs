@@ -130,7 +130,7 @@ export default defineConfig(
   restrictImports('src/services/**', [...UI_LAYERS, 'store']),
   restrictImports('src/store/**', [...UI_LAYERS, 'specs'], '^@?react'),
   restrictImports('src/hooks/**', ['screens', 'specs']),
-  restrictImports('src/components/**', [
+  restrictImports('src/{components,i18n,theme}/**/*.{ts,tsx}', [
     'screens',
     'navigation',
     'hooks',
