@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildCard, buildCards, buildCategory} from '@test/factories';
-import {renderApp} from '@test/renderApp';
+import {renderApp, settleApp} from '@test/renderApp';
 import {fillField, pressButton, selectOption} from '@test/userActions';
 
 async function startNewCard(data) {
@@ -95,4 +95,20 @@ describe('an existing card', () => {
 
     expect(readStoredValue('cards')).toHaveLength(1);
   });
+});
+
+it('does not navigate when a save completes after the form was left', async () => {
+  const {services} = await startNewCard();
+  let resolveWrite;
+  jest
+    .spyOn(services.storage, 'setMany')
+    .mockReturnValue(new Promise(resolve => (resolveWrite = resolve)));
+  await pressButton('Save');
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  resolveWrite();
+  await settleApp();
+
+  expect(screen.getByRole('tab', {name: 'Cards'})).toBeSelected();
 });
