@@ -1,6 +1,6 @@
 import {useShallow} from 'zustand/react/shallow';
 
-import type {RankingData} from '@domain/ranking/categoryIndex';
+import type {RankingData} from '@domain/ranking/indexing/categoryIndex';
 import {selectMonthCategories} from '@store/selectors';
 import {useAppStore} from './useAppStore';
 

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 
 import type {CashbackCategory} from '@domain/category/category';
-import {listLaterSeriesRows} from '@domain/category/series';
+import {listLaterSeriesRows} from '@domain/category/changes/series';
 import type {MonthKey} from '@domain/month/month';
 import {useAppStore} from './useAppStore';
 

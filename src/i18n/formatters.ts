@@ -2,8 +2,8 @@ import 'dayjs/locale/ru';
 
 import dayjs from 'dayjs';
 
-import {capitalizeText} from '@domain/category/capitalizeText';
 import type {MonthKey} from '@domain/month/month';
+import {capitalizeText} from '@domain/text/capitalizeText';
 import type {Language} from '@domain/text/language';
 
 /** "5.5" or "5,5". */

@@ -9,13 +9,13 @@ import type {
 import type {
   CopyMonthRequest,
   CopyMonthResult,
-} from '@domain/category/copyMonth';
+} from '@domain/category/changes/copyMonth';
 import type {
   ImportCategoriesRequest,
   ImportCategoriesResult,
-} from '@domain/category/importCategories';
-import type {RepeatResult} from '@domain/category/series';
-import type {UpdateCategoryOptions} from '@domain/category/updateCategory';
+} from '@domain/category/changes/importCategories';
+import type {RepeatResult} from '@domain/category/changes/series';
+import type {UpdateCategoryOptions} from '@domain/category/changes/updateCategory';
 import type {Merchant, MerchantDraft} from '@domain/merchant/merchant';
 import type {MonthKey} from '@domain/month/month';
 import type {Settings, SettingsUpdate} from '@domain/settings/settings';

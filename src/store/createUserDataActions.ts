@@ -11,10 +11,10 @@ import {
   addCategory,
   deleteCategory,
   setCategoryStatus,
-} from '@domain/category/categoryChanges';
-import {copyMonth} from '@domain/category/copyMonth';
-import {importCategories} from '@domain/category/importCategories';
-import {updateCategory} from '@domain/category/updateCategory';
+} from '@domain/category/changes/categoryChanges';
+import {copyMonth} from '@domain/category/changes/copyMonth';
+import {importCategories} from '@domain/category/changes/importCategories';
+import {updateCategory} from '@domain/category/changes/updateCategory';
 import {
   addMerchant,
   deleteMerchant,

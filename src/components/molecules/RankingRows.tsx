@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import type {Classification} from '@domain/ranking/classifyCategories';
+import type {Classification} from '@domain/ranking/classification/classifyCategories';
 import {listAllMatches} from '@domain/ranking/listAllMatches';
 import type {Match} from '@domain/ranking/match';
 import {spacing} from '@theme/metrics';

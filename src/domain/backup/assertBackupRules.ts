@@ -1,5 +1,5 @@
 import type {CashbackCategory} from '../category/category';
-import {CategoryNameIndex} from '../category/CategoryNameIndex';
+import {CategoryNameIndex} from '../category/changes/CategoryNameIndex';
 import {normalizeText} from '../text/normalizeText';
 import {
   isOverStorageLimit,

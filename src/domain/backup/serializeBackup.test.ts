@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {buildCard, buildCategory} from '@test/factories';
 import {addCard, setMonthSkipped} from '../card/cardChanges';
 import {CATEGORY_STATUSES} from '../category/category';
-import {addCategory} from '../category/categoryChanges';
+import {addCategory} from '../category/changes/categoryChanges';
 import {formatMccCode} from '../mcc/mccCode';
 import {addMerchant} from '../merchant/merchantChanges';
 import {addMonths} from '../month/month';

@@ -1,4 +1,4 @@
-import {parseCategoryName} from './parseCategoryName';
+import {parseCategoryName} from './names/parseCategoryName';
 
 /**
  * Returns the key of every standard category that `name` covers, in the order

@@ -1,6 +1,6 @@
 import subcategories from '../../data/subcategories.json';
+import {capitalizeText} from '../text/capitalizeText';
 import type {Localized} from '../text/language';
-import {capitalizeText} from './capitalizeText';
 import {STANDARD_CATEGORIES} from './standardCategories';
 
 /** A part of a standard category. A rate on Bakeries does not pay for all Groceries. */

@@ -1,4 +1,4 @@
-import {stemWord} from '../category/stemWord';
+import {stemWord} from '../text/stemWord';
 
 /** A whole word, in any inflection, scores this multiple of a word prefix. */
 const WHOLE_WORD_FACTOR = 2;

@@ -1,4 +1,4 @@
-import {getCategoryTerms} from '../category/categoryTerms';
+import {getCategoryTerms} from '../category/names/categoryTerms';
 import {splitIntoWords} from '../text/normalizeText';
 import {listMccEntries, type MccEntry} from './mccEntries';
 import {WordIndex} from './WordIndex';

@@ -1,5 +1,5 @@
-import {findExactTerm} from '../category/categoryTerms';
-import {stemWord} from '../category/stemWord';
+import {findExactTerm} from '../category/names/categoryTerms';
+import {stemWord} from '../text/stemWord';
 import {listMccEntries, type MccEntry} from './mccEntries';
 import {scoreMccEntries} from './scoreMccEntries';
 

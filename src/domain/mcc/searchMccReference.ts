@@ -1,4 +1,4 @@
-import {findInflectedTerm} from '../category/findInflectedTerm';
+import {findInflectedTerm} from '../category/names/findInflectedTerm';
 import type {Merchant} from '../merchant/merchant';
 import type {KnownMerchant} from '../merchant/merchantIndex';
 import {findMerchant, searchMerchants} from '../merchant/searchMerchants';

@@ -1,4 +1,4 @@
-import {memoizeByName} from '../category/memoizeByName';
+import {memoizeByKey} from '../collections/memoizeByKey';
 import type {Localized} from '../text/language';
 import {splitIntoWords} from '../text/normalizeText';
 import {
@@ -35,7 +35,7 @@ const MAX_INDEXED_PREFIX_LENGTH = 2;
 
 const indexCache = new WeakMap<readonly Merchant[], EntriesByPrefix>();
 
-const getSuffixKeys = memoizeByName(spelling => {
+const getSuffixKeys = memoizeByKey(spelling => {
   const laterWords = splitIntoWords(spelling).slice(1);
   return laterWords.map((_, index) => laterWords.slice(index).join(''));
 });

@@ -1,7 +1,7 @@
-import {findExactTerm} from '../category/categoryTerms';
-import {memoizeByName} from '../category/memoizeByName';
-import {stemRussianWord} from '../category/stemWord';
+import {findExactTerm} from '../category/names/categoryTerms';
+import {memoizeByKey} from '../collections/memoizeByKey';
 import {normalizeText, splitIntoWords} from '../text/normalizeText';
+import {stemRussianWord} from '../text/stemWord';
 
 const OPTIONAL_WORDS = new Set(['the', 'and', 'и']);
 
@@ -16,7 +16,7 @@ export interface WordRun {
  * Returns the forms in which a shop's name is compared: without spaces and
  * punctuation, once without "the" and "and", and once with them.
  */
-export const getSpellingKeys = memoizeByName((spelling): readonly string[] => {
+export const getSpellingKeys = memoizeByKey((spelling): readonly string[] => {
   const words = splitIntoWords(spelling.replaceAll('&', ' and '));
   // A name without letters, such as an emoji, is its own key.
   const fullKey = words.join('') || normalizeText(spelling);

@@ -1,5 +1,5 @@
-import {memoizeByName} from '../category/memoizeByName';
-import {removeExclusions} from '../category/splitCategoryName';
+import {removeExclusions} from '../category/names/splitCategoryName';
+import {memoizeByKey} from '../collections/memoizeByKey';
 import {normalizeText, splitIntoWords} from '../text/normalizeText';
 import {isBundledMerchantRun} from './bundledMerchants';
 import type {Merchant} from './merchant';
@@ -15,12 +15,12 @@ import {
   type WordRun,
 } from './merchantSpellings';
 
-const getSpellingMentionKeys = memoizeByName(spelling =>
+const getSpellingMentionKeys = memoizeByKey(spelling =>
   getMentionKeys(splitIntoWords(spelling)),
 );
 
 /** A run inside a bundled shop's longer name is left out: "Uber Eats" is not Uber. */
-const getMentionedKeys = memoizeByName(categoryName => {
+const getMentionedKeys = memoizeByKey(categoryName => {
   const runs = listWordRuns(
     splitIntoWords(removeExclusions(normalizeText(categoryName))),
   );

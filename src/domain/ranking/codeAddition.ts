@@ -8,7 +8,7 @@ import {
   type MccList,
   mergeMccLists,
 } from '../mcc/mccList';
-import {getCategoryIndex, type RankingData} from './categoryIndex';
+import {getCategoryIndex, type RankingData} from './indexing/categoryIndex';
 
 export interface CodeAddition {
   /** The category's own codes and the added one. */

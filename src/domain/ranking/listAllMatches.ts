@@ -1,4 +1,4 @@
-import type {Classification} from './classifyCategories';
+import type {Classification} from './classification/classifyCategories';
 import {compareMatches, isEarning, type Match} from './match';
 
 /** Merges the result lists: the best match, then earning, uncertain and inactive ones. */

@@ -1,16 +1,16 @@
 import {getSpendingWeight} from '../category/standardCategories';
 import type {Language} from '../text/language';
+import {findTargetBestMatch} from './classification/classifyCategories';
+import {matchBaseRates} from './classification/matchCategories';
 import {
   type CategoryIndex,
   getCategoryIndex,
   type IndexEntry,
   type RankingData,
-} from './categoryIndex';
-import {findTargetBestMatch} from './classifyCategories';
+} from './indexing/categoryIndex';
 import {findBestMatch, type Match} from './match';
-import {matchBaseRates} from './matchCategories';
 import type {PurchaseKind} from './purchaseKind';
-import {resolveQuery} from './resolveQuery';
+import {resolveQuery} from './query/resolveQuery';
 
 export interface BestRateTile {
   /** Unique among one month's tiles. */

@@ -1,9 +1,9 @@
-import {memoizeByName} from '../category/memoizeByName';
 import {
   getStandardCategory,
   type StandardCategory,
 } from '../category/standardCategories';
 import {findSubcategoryKey, getSubcategory} from '../category/subcategories';
+import {memoizeByKey} from '../collections/memoizeByKey';
 import {getMccEntry, type MccEntry} from '../mcc/mccEntries';
 import type {KnownMerchant} from '../merchant/merchantIndex';
 import type {Localized} from '../text/language';
@@ -42,7 +42,7 @@ export interface Target {
 }
 
 /** Cached, since a first letter asks for most keys. Empty for an unknown key. */
-const getKindsByKey = memoizeByName((key): PurchaseKind[] => {
+const getKindsByKey = memoizeByKey((key): PurchaseKind[] => {
   const subcategory = getSubcategory(key);
   const standardCategory = getStandardCategory(subcategory?.categoryKey ?? key);
   if (!standardCategory) {

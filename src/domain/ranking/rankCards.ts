@@ -1,17 +1,20 @@
 import {searchMerchants} from '../merchant/searchMerchants';
 import {
+  type Classification,
+  classifyCategories,
+} from './classification/classifyCategories';
+import {
   type CategoryIndex,
   getCategoryIndex,
   type RankingData,
-} from './categoryIndex';
-import {type Classification, classifyCategories} from './classifyCategories';
+} from './indexing/categoryIndex';
 import {
   createMerchantKind,
   isSavedMerchant,
   type PurchaseKind,
   type Target,
 } from './purchaseKind';
-import {resolveQuery} from './resolveQuery';
+import {resolveQuery} from './query/resolveQuery';
 
 const MAX_SUGGESTION_COUNT = 8;
 

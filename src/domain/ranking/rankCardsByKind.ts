@@ -1,5 +1,5 @@
-import {getCategoryIndex, type RankingData} from './categoryIndex';
-import {classifyCategories} from './classifyCategories';
+import {classifyCategories} from './classification/classifyCategories';
+import {getCategoryIndex, type RankingData} from './indexing/categoryIndex';
 import type {PurchaseKind} from './purchaseKind';
 import type {Ranking} from './rankCards';
 

@@ -6,7 +6,7 @@ import {
   type Offer,
   recordRate,
   type SpendingSegment,
-} from './spendingSegments';
+} from './offers/spendingSegments';
 
 export interface OfferChoice<Candidate extends Offer> {
   offers: readonly Candidate[];

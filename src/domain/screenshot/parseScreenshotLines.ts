@@ -1,4 +1,4 @@
-import {isPortalLimitedName} from '../category/isPortalLimitedName';
+import {isPortalLimitedName} from '../category/names/isPortalLimitedName';
 import {MAX_NAME_LENGTH} from '../userData/limits';
 import type {ImportCandidate} from './importCandidate';
 import {mergeImportCandidates} from './mergeImportCandidates';
@@ -8,7 +8,7 @@ import {correctLookalikes} from './text/correctLookalikes';
 import {MAX_SENTENCE_LENGTH} from './text/extractName';
 import {joinWrappedLines} from './text/joinWrappedLines';
 import {nameBareRates} from './text/nameBareRates';
-import {isSelectable, type Offer} from './text/offer';
+import {isSelectable, type ParsedOffer} from './text/parsedOffer';
 import {getFirstCell, parseLine} from './text/parseLine';
 import {rejectBanners} from './text/rejectBanners';
 import {removeStatusBarLines} from './text/statusBar';
@@ -48,7 +48,7 @@ function normalizeLine(line: string): string {
   );
 }
 
-function convertOffer(offer: Offer): ImportCandidate[] {
+function convertOffer(offer: ParsedOffer): ImportCandidate[] {
   const {name, rate} = offer;
   if (!/\p{L}/u.test(name)) {
     return [];

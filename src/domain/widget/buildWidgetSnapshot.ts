@@ -1,5 +1,6 @@
 import type {Card} from '../card/card';
 import type {CashbackCategory} from '../category/category';
+import {memoizeLastCall} from '../collections/memoizeLastCall';
 import type {Merchant} from '../merchant/merchant';
 import {
   addMonths,
@@ -8,9 +9,8 @@ import {
   listMonths,
   type MonthKey,
 } from '../month/month';
-import type {RankingData} from '../ranking/categoryIndex';
+import type {RankingData} from '../ranking/indexing/categoryIndex';
 import {listBestRates} from '../ranking/listBestRates';
-import {memoizeLastCall} from '../ranking/memoizeLastCall';
 import type {Language} from '../text/language';
 import type {
   WidgetCard,

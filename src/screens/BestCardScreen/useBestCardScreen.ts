@@ -1,7 +1,7 @@
 import {useCallback, useMemo} from 'react';
 
 import {findMerchant} from '@domain/merchant/searchMerchants';
-import type {RankingData} from '@domain/ranking/categoryIndex';
+import type {RankingData} from '@domain/ranking/indexing/categoryIndex';
 import {listBestRates} from '@domain/ranking/listBestRates';
 import {createMerchantKind} from '@domain/ranking/purchaseKind';
 import {rankCards, type Ranking} from '@domain/ranking/rankCards';

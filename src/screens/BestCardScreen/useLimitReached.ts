@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useShowToast} from '@components/organisms/ToastProvider';
 import type {CashbackCategory, SeriesScope} from '@domain/category/category';
-import {listLaterSeriesRows} from '@domain/category/series';
+import {listLaterSeriesRows} from '@domain/category/changes/series';
 import type {Match} from '@domain/ranking/match';
 import {useActions, useAppStore} from '@hooks/useAppStore';
 import {useSave} from '@hooks/useSave';

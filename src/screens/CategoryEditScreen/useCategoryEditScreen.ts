@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useShowToast} from '@components/organisms/ToastProvider';
 import type {CategoryDraft, SeriesScope} from '@domain/category/category';
-import {listLaterSeriesRows} from '@domain/category/series';
+import {listLaterSeriesRows} from '@domain/category/changes/series';
 import {useActions, useAppStore} from '@hooks/useAppStore';
 import {useSave} from '@hooks/useSave';
 import {useSeriesEndMonth} from '@hooks/useSeriesEndMonth';

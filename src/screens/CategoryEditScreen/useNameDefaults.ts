@@ -3,7 +3,7 @@ import type {UseFormReturn} from 'react-hook-form';
 
 import {suggestCategoryIcon} from '@domain/category/categoryIcons';
 import {indexLatestCategoriesByName} from '@domain/category/indexLatestCategoriesByName';
-import {isPortalLimitedName} from '@domain/category/isPortalLimitedName';
+import {isPortalLimitedName} from '@domain/category/names/isPortalLimitedName';
 import {normalizeText} from '@domain/text/normalizeText';
 import {useAppStore} from '@hooks/useAppStore';
 import {

@@ -1,4 +1,4 @@
-import {memoizeByName} from '@domain/category/memoizeByName';
+import {memoizeByKey} from '@domain/collections/memoizeByKey';
 import {listMccEntriesByCategory} from '@domain/mcc/mccEntries';
 import {searchMccReference} from '@domain/mcc/searchMccReference';
 import type {Merchant} from '@domain/merchant/merchant';
@@ -16,7 +16,7 @@ export interface FoundKinds {
 }
 
 /** Returns one object per code, so that memoised rows do not render on each keystroke. */
-const getCodeKind = memoizeByName(createCodeKind);
+const getCodeKind = memoizeByKey(createCodeKind);
 
 /** Returns the rows for typed text, or for a category that was picked to browse. */
 export function searchKinds(

@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 
-import type {ImportCategoriesRequest} from '@domain/category/importCategories';
+import type {ImportCategoriesRequest} from '@domain/category/changes/importCategories';
 import {
   findDuplicateRowIds,
   listConflictingMonths,

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 
 import {useShowToast} from '@components/organisms/ToastProvider';
-import type {ImportCategoriesRequest} from '@domain/category/importCategories';
+import type {ImportCategoriesRequest} from '@domain/category/changes/importCategories';
 import {addScreenshots} from '@domain/screenshot/review/addScreenshots';
 import {
   createReview,

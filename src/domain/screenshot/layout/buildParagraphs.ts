@@ -4,7 +4,7 @@ import {listNeighbors} from '../geometry/neighbors';
 import {introducesList} from '../text/applyListRates';
 import {extractName} from '../text/extractName';
 import {isKnownName} from '../text/knownNames';
-import {isBareRate} from '../text/offer';
+import {isBareRate} from '../text/parsedOffer';
 import {parseLine} from '../text/parseLine';
 import {NAME_SCORES, scoreName} from '../text/scoreName';
 import {

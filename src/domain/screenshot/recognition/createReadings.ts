@@ -8,7 +8,7 @@ import {chainWords} from '../geometry/chainWords';
 import type {Word} from '../geometry/word';
 import {correctLookalikes} from '../text/correctLookalikes';
 import {findRates} from '../text/findRates';
-import {TRUNCATION_MARK} from '../text/offer';
+import {TRUNCATION_MARK} from '../text/parsedOffer';
 import {
   type ImageSize,
   PAGE_SEGMENTATION_MODES,

@@ -1,8 +1,14 @@
 import type {CashbackCategory} from '../../category/category';
-import {hasOtherTerms, type ImportedRow} from '../../category/importCategories';
-import {compareOffer} from '../../ranking/compareOffer';
-import type {ExplainedOffer, OfferReason} from '../../ranking/explainOffers';
-import type {Offer} from '../../ranking/spendingSegments';
+import {
+  hasOtherTerms,
+  type ImportedRow,
+} from '../../category/changes/importCategories';
+import {compareOffer} from '../../ranking/offers/compareOffer';
+import type {
+  ExplainedOffer,
+  OfferReason,
+} from '../../ranking/offers/explainOffers';
+import type {Offer} from '../../ranking/offers/spendingSegments';
 import type {ResolvedRow, ReviewContext} from './resolveRow';
 
 export type RowNote =

@@ -1,5 +1,5 @@
 import type {CashbackCategory} from '../../category/category';
-import type {ImportCategoriesRequest} from '../../category/importCategories';
+import type {ImportCategoriesRequest} from '../../category/changes/importCategories';
 import type {MonthKey} from '../../month/month';
 import {normalizeText} from '../../text/normalizeText';
 import {buildReviewContext, resolveRow} from './resolveRow';

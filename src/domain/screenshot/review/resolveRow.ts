@@ -1,8 +1,8 @@
 import type {CashbackCategory, CategoryStatus} from '../../category/category';
 import {suggestCategoryIcon} from '../../category/categoryIcons';
-import type {ImportedRow} from '../../category/importCategories';
+import type {ImportedRow} from '../../category/changes/importCategories';
 import {indexLatestCategoriesByName} from '../../category/indexLatestCategoriesByName';
-import {isPortalLimitedName} from '../../category/isPortalLimitedName';
+import {isPortalLimitedName} from '../../category/names/isPortalLimitedName';
 import {normalizeText} from '../../text/normalizeText';
 import {MAX_NAME_LENGTH} from '../../userData/limits';
 import type {ImportCandidate} from '../importCandidate';

@@ -1,6 +1,6 @@
 import type {MonthKey} from '../../month/month';
-import type {ExplainedOffer} from '../../ranking/explainOffers';
-import type {Offer} from '../../ranking/spendingSegments';
+import type {ExplainedOffer} from '../../ranking/offers/explainOffers';
+import type {Offer} from '../../ranking/offers/spendingSegments';
 import type {ImportCandidate} from '../importCandidate';
 import {isRowChecked, type ReviewRow, type RowEdits} from './reviewRow';
 

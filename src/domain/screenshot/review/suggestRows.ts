@@ -1,5 +1,5 @@
 import type {CashbackCategory} from '../../category/category';
-import {explainOffers} from '../../ranking/explainOffers';
+import {explainOffers} from '../../ranking/offers/explainOffers';
 import {buildReviewContext, resolveRow} from './resolveRow';
 import {type Review, setCheckedRows, type Suggestion} from './review';
 import {isOfferRow, isRowChecked, type ReviewRow} from './reviewRow';

@@ -1,5 +1,5 @@
 import {extractName} from './extractName';
-import type {Offer, ParsedLine} from './offer';
+import type {ParsedLine, ParsedOffer} from './parsedOffer';
 import {getFirstCell} from './parseLine';
 import {isRecognizedName, NAME_SCORES, scoreName} from './scoreName';
 import {compileWords} from './vocabulary';
@@ -17,7 +17,7 @@ export function introducesList(text: string): boolean {
 
 /** Gives the rate of a line that introduces a list to the recognised names under it, up to the next rate or the tab bar. */
 export function applyListRates(lines: readonly ParsedLine[]): ParsedLine[] {
-  let listOffer: Offer | undefined;
+  let listOffer: ParsedOffer | undefined;
   return lines.map(line => {
     const [offer] = line.offers;
     if (offer) {

@@ -1,4 +1,4 @@
-import {getCategoryTerms} from '../../category/categoryTerms';
+import {getCategoryTerms} from '../../category/names/categoryTerms';
 import {BUNDLED_MERCHANTS} from '../../merchant/bundledMerchants';
 import {splitIntoWords} from '../../text/normalizeText';
 

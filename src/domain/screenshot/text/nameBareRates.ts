@@ -1,6 +1,6 @@
 import {introducesList} from './applyListRates';
 import {extractName} from './extractName';
-import {isBareRate, type ParsedLine} from './offer';
+import {isBareRate, type ParsedLine} from './parsedOffer';
 import {applyTitle} from './parseLine';
 import {NAME_SCORES, scoreName} from './scoreName';
 

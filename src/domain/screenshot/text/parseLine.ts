@@ -1,6 +1,6 @@
 import {extractName} from './extractName';
 import {findRates} from './findRates';
-import type {Offer} from './offer';
+import type {ParsedOffer} from './parsedOffer';
 import {NAME_SCORES, scoreName} from './scoreName';
 import {splitNameList} from './splitNameList';
 import {compileWords, OTHER_PERCENTAGE} from './vocabulary';
@@ -16,7 +16,7 @@ const OTHER_PERCENTAGE_CAPTION = compileWords(
 );
 
 /** Returns the offers of one line: none without a rate, several for a list. */
-export function parseLine(line: string): Offer[] {
+export function parseLine(line: string): ParsedOffer[] {
   const cells = line.split(CELL_BOUNDARY).map(text => ({
     text,
     offers: parseCell(text),
@@ -55,7 +55,7 @@ export function getFirstCell(line: string): string {
 }
 
 /** Names `offer` after `title`, unless its own name is the better one. */
-export function applyTitle(offer: Offer, title: string): Offer[] {
+export function applyTitle(offer: ParsedOffer, title: string): ParsedOffer[] {
   const titleName = extractName(title);
   const isCashback = offer.isCashback && !OTHER_PERCENTAGE_WORD.test(title);
   if (chooseName(titleName, offer.name) === offer.name) {
@@ -70,7 +70,7 @@ export function applyTitle(offer: Offer, title: string): Offer[] {
   }));
 }
 
-function parseCell(text: string): Offer[] {
+function parseCell(text: string): ParsedOffer[] {
   const rates = findRates(text);
   if (rates.length === 0) {
     return [];

@@ -1,4 +1,4 @@
-import {isSelectable, type Offer, type ParsedLine} from './offer';
+import {isSelectable, type ParsedLine, type ParsedOffer} from './parsedOffer';
 import {isRecognizedName} from './scoreName';
 
 /** This many offers of one format are a list. */
@@ -9,14 +9,14 @@ const MIN_LIST_LENGTH = 3;
  * 18%", that names nothing recognised and is written unlike the screen's list.
  */
 export function rejectBanners(lines: readonly ParsedLine[]): ParsedLine[] {
-  const countByFormat = new Map<Offer['format'], number>();
+  const countByFormat = new Map<ParsedOffer['format'], number>();
   for (const {format} of lines
     .flatMap(line => line.offers)
     .filter(isSelectable)) {
     countByFormat.set(format, (countByFormat.get(format) ?? 0) + 1);
   }
   const hasList = Math.max(...countByFormat.values()) >= MIN_LIST_LENGTH;
-  const isBanner = ({format, name}: Offer) =>
+  const isBanner = ({format, name}: ParsedOffer) =>
     hasList &&
     format !== 'separate' &&
     (countByFormat.get(format) ?? 0) < MIN_LIST_LENGTH &&

@@ -4,7 +4,7 @@ import {useFormContext, useWatch} from 'react-hook-form';
 import {Chip} from '@components/atoms/Chip';
 import {getCategoryIconName} from '@components/atoms/Icon';
 import {ChipScroller} from '@components/molecules/ChipScroller';
-import {suggestCategoryNames} from '@domain/category/suggestCategoryNames';
+import {suggestCategoryNames} from '@domain/category/names/suggestCategoryNames';
 import {useLanguage} from '@i18n/useLanguage';
 import type {CategoryFields} from '../categoryFields';
 

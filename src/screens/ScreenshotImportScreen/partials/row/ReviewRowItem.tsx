@@ -5,8 +5,8 @@ import {StyleSheet} from 'react-native';
 import {Divider} from '@components/atoms/Divider';
 import {FieldError} from '@components/atoms/FieldError';
 import {Touchable} from '@components/atoms/Touchable';
-import type {ExplainedOffer} from '@domain/ranking/explainOffers';
-import type {Offer} from '@domain/ranking/spendingSegments';
+import type {ExplainedOffer} from '@domain/ranking/offers/explainOffers';
+import type {Offer} from '@domain/ranking/offers/spendingSegments';
 import {listRowNotes} from '@domain/screenshot/review/listRowNotes';
 import type {RowField} from '@domain/screenshot/review/prepareSave';
 import {
