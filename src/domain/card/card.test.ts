@@ -1,7 +1,7 @@
 import {buildCard} from '@test/factories';
 import {cardSchema} from './card';
 
-test.each([
+it.each([
   ['#2446c7', '#2446C7'],
   ['2446C7', '#2446C7'],
   ['#f80', '#FF8800'],
@@ -11,7 +11,7 @@ test.each([
   expect(cardSchema.parse(buildCard({color})).color).toBe(expected);
 });
 
-test.each([
+it.each([
   {color: 'blue'},
   {color: '#12345'},
   {name: '\u200B '},
@@ -23,7 +23,7 @@ test.each([
   expect(cardSchema.safeParse(buildCard(overrides)).success).toBe(false);
 });
 
-test('gives absent optional fields their defaults', () => {
+it('gives absent optional fields their defaults', () => {
   const {bank, last4, note, skippedMonths, ...requiredFields} = buildCard();
 
   expect(cardSchema.parse(requiredFields)).toMatchObject({

@@ -14,7 +14,7 @@ import {
 } from './cardChanges';
 
 describe('addCard', () => {
-  test('puts the card after the highest sort index', () => {
+  it('puts the card after the highest sort index', () => {
     const data = buildUserData({cards: [buildCard({sortIndex: 7})]});
 
     const change = addCard(
@@ -26,7 +26,7 @@ describe('addCard', () => {
     expect(change.data.cards[1]).toMatchObject({name: 'Travel', sortIndex: 8});
   });
 
-  test.each([
+  it.each([
     [99, null],
     [100, 'cardLimit'],
   ])('after %i cards gives the error %p', (cardCount, expected) => {
@@ -41,7 +41,7 @@ describe('addCard', () => {
     ).toBe(expected);
   });
 
-  test('refuses a draft that could not be loaded again', () => {
+  it('refuses a draft that could not be loaded again', () => {
     const draft = buildCardDraft({last4: '12a4'});
 
     expect(
@@ -51,7 +51,7 @@ describe('addCard', () => {
 });
 
 describe('updateCard', () => {
-  test('changes only the edited fields and the update time', () => {
+  it('changes only the edited fields and the update time', () => {
     const card = buildCard({sortIndex: 3, skippedMonths: ['2027-02']});
     const request = {id: card.id, draft: buildCardDraft({name: 'Salary'})};
 
@@ -66,7 +66,7 @@ describe('updateCard', () => {
     ]);
   });
 
-  test('refuses an unknown id', () => {
+  it('refuses an unknown id', () => {
     const request = {id: 'deleted', draft: buildCardDraft()};
 
     expect(
@@ -76,7 +76,7 @@ describe('updateCard', () => {
 });
 
 describe('deleteCard', () => {
-  test('deletes the card with its categories of every month', () => {
+  it('deletes the card with its categories of every month', () => {
     const data = buildUserData({
       cards: buildCards('A', 'B'),
       categories: [
@@ -94,7 +94,7 @@ describe('deleteCard', () => {
 });
 
 describe('reorderCards', () => {
-  test.each([[['C', 'A', 'B']], [['C']], [['C', 'C', 'A']]])(
+  it.each([[['C', 'A', 'B']], [['C']], [['C', 'C', 'A']]])(
     'keeps and renumbers every card given %j',
     ids => {
       const data = buildUserData({cards: buildCards('A', 'B', 'C')});
@@ -109,7 +109,7 @@ describe('reorderCards', () => {
 });
 
 describe('setMonthSkipped', () => {
-  test.each([
+  it.each([
     ['2027-02', true, ['2027-02', '2027-03']],
     ['2027-03', true, ['2027-03']],
     ['2027-03', false, []],

@@ -8,7 +8,7 @@ const VALUES = {
   note: '',
 };
 
-test('trims the text and turns blank fields into null', () => {
+it('trims the text and turns blank fields into null', () => {
   const result = parseCardForm({
     ...VALUES,
     name: ' Travel card ',
@@ -28,7 +28,7 @@ test('trims the text and turns blank fields into null', () => {
   });
 });
 
-test('accepts text of the maximum lengths', () => {
+it('accepts text of the maximum lengths', () => {
   const values = {
     ...VALUES,
     name: `${'n'.repeat(40)} `,
@@ -39,7 +39,7 @@ test('accepts text of the maximum lengths', () => {
   expect(parseCardForm(values).isValid).toBe(true);
 });
 
-test.each([
+it.each([
   ['name', 'required', '   '],
   ['name', 'tooLong', 'n'.repeat(41)],
   ['bank', 'tooLong', 'b'.repeat(41)],
@@ -53,7 +53,7 @@ test.each([
   });
 });
 
-test('reports every invalid field at once', () => {
+it('reports every invalid field at once', () => {
   expect(parseCardForm({...VALUES, name: '', last4: '12345'}).errors).toEqual({
     name: 'required',
     last4: 'invalid',

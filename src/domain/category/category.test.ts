@@ -5,7 +5,7 @@ function listCodes(count) {
   return Array.from({length: count}, (_, index) => String(5000 + index * 2));
 }
 
-test('accepts every percent from 0.1 to 100 in steps of 0.1', () => {
+it('accepts every percent from 0.1 to 100 in steps of 0.1', () => {
   const percents = Array.from({length: 1000}, (_, index) => (index + 1) / 10);
 
   expect(
@@ -13,7 +13,7 @@ test('accepts every percent from 0.1 to 100 in steps of 0.1', () => {
   ).toEqual([]);
 });
 
-test.each([
+it.each([
   {percent: 0},
   {percent: 100.1},
   {percent: 1.25},
@@ -28,13 +28,13 @@ test.each([
   );
 });
 
-test('removes duplicate codes', () => {
+it('removes duplicate codes', () => {
   const category = buildCategory({mccCodes: ['5411', '5499', '5411']});
 
   expect(categorySchema.parse(category).mccCodes).toEqual(['5411', '5499']);
 });
 
-test.each([
+it.each([
   [199, true],
   [200, false],
 ])(
@@ -49,13 +49,13 @@ test.each([
   },
 );
 
-test('does not count duplicate codes against the chip limit', () => {
+it('does not count duplicate codes against the chip limit', () => {
   const category = buildCategory({mccCodes: [...listCodes(200), '5000']});
 
   expect(categorySchema.safeParse(category).success).toBe(true);
 });
 
-test('gives absent optional fields their defaults', () => {
+it('gives absent optional fields their defaults', () => {
   const {mccRanges, status, note, seriesId, ...requiredFields} =
     buildCategory();
 

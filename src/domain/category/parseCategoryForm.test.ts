@@ -6,7 +6,7 @@ const TOO_MANY_CODES = Array.from({length: 201}, (_, index) =>
   String(5000 + index * 2),
 );
 
-test('turns the typed text into a draft', () => {
+it('turns the typed text into a draft', () => {
   const result = parseCategoryForm({
     ...VALUES,
     name: 'Cafes ',
@@ -20,7 +20,7 @@ test('turns the typed text into a draft', () => {
   });
 });
 
-test.each([
+it.each([
   ['cardId', 'required', ''],
   ['name', 'required', ''],
   ['name', 'tooLong', 'n'.repeat(41)],
@@ -34,7 +34,7 @@ test.each([
   });
 });
 
-test('reports every invalid field at once', () => {
+it('reports every invalid field at once', () => {
   const values = {...VALUES, name: '', percent: 'x', mccCodes: TOO_MANY_CODES};
 
   expect(parseCategoryForm(values).errors).toEqual({

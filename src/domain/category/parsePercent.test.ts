@@ -1,6 +1,6 @@
 import {parsePercent} from './parsePercent';
 
-test.each([
+it.each([
   ['5', 5],
   ['5,5', 5.5],
   ['.5', 0.5],
@@ -14,7 +14,7 @@ test.each([
   expect(parsePercent(text)).toEqual({isValid: true, percent});
 });
 
-test.each([
+it.each([
   [' ', 'required'],
   ['five', 'invalid'],
   ['.', 'invalid'],

@@ -1,19 +1,19 @@
 import {getTypicalMccList} from './getTypicalMccList';
 
-test('returns the codes of several categories in ascending order', () => {
+it('returns the codes of several categories in ascending order', () => {
   expect(getTypicalMccList(['fastFood', 'restaurants'])).toEqual({
     mccCodes: ['5811', '5812', '5813', '5814'],
     mccRanges: [],
   });
 });
 
-test('returns the codes of brands as a range', () => {
+it('returns the codes of brands as a range', () => {
   expect(getTypicalMccList(['airlines']).mccRanges).toEqual([
     {start: '3000', end: '3303'},
   ]);
 });
 
-test('includes the codes that a category shares with others', () => {
+it('includes the codes that a category shares with others', () => {
   expect(getTypicalMccList(['streaming']).mccCodes).toEqual([
     '4899',
     '5815',
@@ -21,18 +21,18 @@ test('includes the codes that a category shares with others', () => {
   ]);
 });
 
-test.each(['carSharing', 'foodDelivery', 'scooters'])(
+it.each(['carSharing', 'foodDelivery', 'scooters'])(
   'returns no codes for %s, which has none of its own',
   categoryKey => {
     expect(getTypicalMccList([categoryKey]).mccCodes).toEqual([]);
   },
 );
 
-test('returns only the codes of a subcategory', () => {
+it('returns only the codes of a subcategory', () => {
   expect(getTypicalMccList(['bakeries']).mccCodes).toEqual(['5462']);
 });
 
-test('returns an empty list for the base rate', () => {
+it('returns an empty list for the base rate', () => {
   expect(getTypicalMccList(['allPurchases'])).toEqual({
     mccCodes: [],
     mccRanges: [],

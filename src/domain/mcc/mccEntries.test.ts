@@ -13,17 +13,17 @@ import {
 describe('bundled data', () => {
   const entries = listMccEntries();
 
-  test('has only 4-digit codes', () => {
+  it('has only 4-digit codes', () => {
     expect(
       entries.filter(({code}) => !mccCodeSchema.safeParse(code).success),
     ).toEqual([]);
   });
 
-  test('has each code once', () => {
+  it('has each code once', () => {
     expect(new Set(entries.map(({code}) => code)).size).toBe(entries.length);
   });
 
-  test('describes every code that is not a brand in both languages', () => {
+  it('describes every code that is not a brand in both languages', () => {
     const untranslatedEntries = entries.filter(
       ({isBrand, localizedDescription: {en, ru}}) =>
         !isBrand && !(/^[A-Z][ -~]+$/.test(en) && /^[А-Я]/.test(ru)),
@@ -32,7 +32,7 @@ describe('bundled data', () => {
     expect(untranslatedEntries).toEqual([]);
   });
 
-  test('refers only to standard categories', () => {
+  it('refers only to standard categories', () => {
     const keys = entries.flatMap(entry => [
       entry.categoryKey,
       ...entry.secondaryCategoryKeys,
@@ -41,7 +41,7 @@ describe('bundled data', () => {
     expect(keys.filter(key => !getStandardCategory(key))).toEqual([]);
   });
 
-  test('has codes for every category except the base rate', () => {
+  it('has codes for every category except the base rate', () => {
     const keysWithoutCodes = STANDARD_CATEGORIES.map(({key}) => key).filter(
       key => listMccEntriesByCategory(key).length === 0,
     );
@@ -51,7 +51,7 @@ describe('bundled data', () => {
 });
 
 describe('getMccEntry', () => {
-  test('returns the descriptions and category of a code', () => {
+  it('returns the descriptions and category of a code', () => {
     expect(getMccEntry('5411')).toMatchObject({
       description: 'Grocery stores, supermarkets',
       localizedDescription: {ru: 'Продуктовые магазины, супермаркеты'},
@@ -61,7 +61,7 @@ describe('getMccEntry', () => {
     });
   });
 
-  test.each([
+  it.each([
     ['3011', 'Aeroflot', 'airlines'],
     ['3357', 'Hertz', 'carRental'],
     ['3504', 'Hilton', 'hotels'],
@@ -74,14 +74,14 @@ describe('getMccEntry', () => {
     });
   });
 
-  test.each(['3990', '3991', '3992'])(
+  it.each(['3990', '3991', '3992'])(
     'puts the multi-purpose code %s in no specific category',
     code => {
       expect(getMccEntry(code)?.categoryKey).toBe('other');
     },
   );
 
-  test.each([
+  it.each([
     ['cash', '6011'],
     ['transfers', '4829'],
     ['betting', '7995'],
@@ -91,13 +91,13 @@ describe('getMccEntry', () => {
     expect(getMccEntry(code)?.isExcludedFromBaseRate).toBe(true);
   });
 
-  test('returns undefined for an unknown code', () => {
+  it('returns undefined for an unknown code', () => {
     expect(getMccEntry('1234')).toBeUndefined();
   });
 });
 
 describe('listMccEntriesByCategory', () => {
-  test.each([
+  it.each([
     ['pharmacies', '5912'],
     ['fuel', '5541'],
     ['airlines', '4511'],
@@ -105,7 +105,7 @@ describe('listMccEntriesByCategory', () => {
     expect(listMccEntriesByCategory(categoryKey)[0]?.code).toBe(expectedCode);
   });
 
-  test('lists brands after all other codes', () => {
+  it('lists brands after all other codes', () => {
     const codes = listMccEntriesByCategory('hotels').map(({code}) => code);
 
     expect(codes.slice(0, 4)).toEqual(['7011', '7032', '7033', '3501']);

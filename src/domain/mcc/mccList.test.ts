@@ -12,37 +12,37 @@ const airlineList = {
 };
 
 describe('includesMccCode', () => {
-  test.each(['4511', '3000', '3007', '3299'])('finds %s', code => {
+  it.each(['4511', '3000', '3007', '3299'])('finds %s', code => {
     expect(includesMccCode(airlineList, code)).toBe(true);
   });
 
-  test.each(['2999', '3300', '4512'])('does not find %s', code => {
+  it.each(['2999', '3300', '4512'])('does not find %s', code => {
     expect(includesMccCode(airlineList, code)).toBe(false);
   });
 });
 
 describe('countMccCodes', () => {
-  test('includes the codes inside ranges', () => {
+  it('includes the codes inside ranges', () => {
     expect(countMccCodes(airlineList)).toBe(302);
   });
 
-  test('counts a code that a range also covers once', () => {
+  it('counts a code that a range also covers once', () => {
     expect(countMccCodes({...airlineList, mccCodes: ['3007']})).toBe(300);
   });
 });
 
-test('countMccChips counts a range as one chip', () => {
+it('countMccChips counts a range as one chip', () => {
   expect(countMccChips(airlineList)).toBe(3);
 });
 
 describe('mergeMccLists', () => {
-  test('keeps 4 consecutive codes as codes', () => {
+  it('keeps 4 consecutive codes as codes', () => {
     const list = {mccCodes: ['0741', '0742', '0743', '0744'], mccRanges: []};
 
     expect(mergeMccLists(list)).toEqual(list);
   });
 
-  test('joins 5 consecutive codes of different lists into a range', () => {
+  it('joins 5 consecutive codes of different lists into a range', () => {
     expect(
       mergeMccLists(
         {mccCodes: ['5815', '5811', '5813'], mccRanges: []},
@@ -51,7 +51,7 @@ describe('mergeMccLists', () => {
     ).toEqual({mccCodes: [], mccRanges: [{start: '5811', end: '5815'}]});
   });
 
-  test('drops codes and ranges that another range covers', () => {
+  it('drops codes and ranges that another range covers', () => {
     expect(
       mergeMccLists(airlineList, {
         mccCodes: ['3007'],
@@ -60,7 +60,7 @@ describe('mergeMccLists', () => {
     ).toEqual(airlineList);
   });
 
-  test('keeps ranges apart when one code between them is missing', () => {
+  it('keeps ranges apart when one code between them is missing', () => {
     const list = {
       mccCodes: [],
       mccRanges: [
@@ -73,6 +73,6 @@ describe('mergeMccLists', () => {
   });
 });
 
-test('formatMccRange joins the bounds with an en dash', () => {
+it('formatMccRange joins the bounds with an en dash', () => {
   expect(formatMccRange({start: '3000', end: '3299'})).toBe('3000–3299');
 });

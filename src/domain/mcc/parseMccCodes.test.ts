@@ -1,7 +1,7 @@
 import {parseMccCodes} from './parseMccCodes';
 
 describe('codes', () => {
-  test.each([
+  it.each([
     ['commas', '5411,5812'],
     ['semicolons', '5411; 5812'],
     ['slashes', '5411/5812'],
@@ -25,11 +25,11 @@ describe('codes', () => {
     });
   });
 
-  test('sorts codes and removes duplicates', () => {
+  it('sorts codes and removes duplicates', () => {
     expect(parseMccCodes('5812 0742 5812').codes).toEqual(['0742', '5812']);
   });
 
-  test('returns nothing for text with only separators', () => {
+  it('returns nothing for text with only separators', () => {
     expect(parseMccCodes(' ,\n')).toEqual({
       codes: [],
       ranges: [],
@@ -39,7 +39,7 @@ describe('codes', () => {
 });
 
 describe('ranges', () => {
-  test.each([
+  it.each([
     '3000-3299',
     '3000–3299',
     '3000 — 3299',
@@ -59,21 +59,21 @@ describe('ranges', () => {
     });
   });
 
-  test('expands a range of fewer than 5 codes', () => {
+  it('expands a range of fewer than 5 codes', () => {
     expect(parseMccCodes('5811–5814')).toMatchObject({
       codes: ['5811', '5812', '5813', '5814'],
       ranges: [],
     });
   });
 
-  test('merges overlapping and adjacent parts', () => {
+  it('merges overlapping and adjacent parts', () => {
     expect(parseMccCodes('3100-3299, 3300, 3000-3150, 3007')).toMatchObject({
       codes: [],
       ranges: [{start: '3000', end: '3300'}],
     });
   });
 
-  test('collapses a list of every code into one range', () => {
+  it('collapses a list of every code into one range', () => {
     const text = Array.from({length: 10_000}, (_, index) =>
       String(index).padStart(4, '0'),
     ).join(', ');
@@ -83,7 +83,7 @@ describe('ranges', () => {
 });
 
 describe('invalid tokens', () => {
-  test.each([
+  it.each([
     '541',
     '54111',
     '54a1',
@@ -101,14 +101,14 @@ describe('invalid tokens', () => {
     });
   });
 
-  test('reports a caption and keeps its code', () => {
+  it('reports a caption and keeps its code', () => {
     expect(parseMccCodes('5411 – Groceries')).toMatchObject({
       codes: ['5411'],
       invalidTokens: ['Groceries'],
     });
   });
 
-  test('reports a repeated token once', () => {
+  it('reports a repeated token once', () => {
     expect(parseMccCodes('abc 12 abc').invalidTokens).toEqual(['abc', '12']);
   });
 });

@@ -5,7 +5,7 @@ function searchCodes(query: string) {
 }
 
 describe('by code', () => {
-  test.each([
+  it.each([
     '5411',
     ' 5411. ',
     '54 11',
@@ -17,25 +17,25 @@ describe('by code', () => {
     expect(searchCodes(query)).toEqual(['5411']);
   });
 
-  test('finds each of several codes', () => {
+  it('finds each of several codes', () => {
     expect(searchCodes('5812, 5411')).toEqual(['5812', '5411']);
   });
 
-  test('restores a leading zero', () => {
+  it('restores a leading zero', () => {
     expect(searchCodes('742')).toEqual(['0742']);
   });
 
-  test('finds the codes with a prefix, most prominent first', () => {
+  it('finds the codes with a prefix, most prominent first', () => {
     expect(searchCodes('553')).toEqual(['5533', '5532', '5531']);
   });
 
-  test('finds nothing for an unknown code', () => {
+  it('finds nothing for an unknown code', () => {
     expect(searchCodes('1234')).toEqual([]);
   });
 });
 
 describe('matching words', () => {
-  test.each([
+  it.each([
     ['a word prefix', 'superm', '5411'],
     ['words in another order', 'wash car', '7542'],
     ['prefixes of several words', 'dry cle', '7216'],
@@ -54,21 +54,21 @@ describe('matching words', () => {
     expect(searchCodes(query)[0]).toBe(expectedCode);
   });
 
-  test('does not match inside a word', () => {
+  it('does not match inside a word', () => {
     expect(searchCodes('sport')).not.toContain('4111');
   });
 
-  test('requires every specific word to match', () => {
+  it('requires every specific word to match', () => {
     expect(searchCodes('taxi dentist')).toEqual([]);
   });
 
-  test.each(['', '  ', '.*', 'mcc'])('finds nothing for %j', query => {
+  it.each(['', '  ', '.*', 'mcc'])('finds nothing for %j', query => {
     expect(searchCodes(query)).toEqual([]);
   });
 });
 
 describe('ranking', () => {
-  test.each([
+  it.each([
     ['pharmacy', '5912'],
     ['аптека', '5912'],
     ['gas', '5541'],
@@ -84,15 +84,15 @@ describe('ranking', () => {
     expect(searchCodes(query)[0]).toBe(expectedCode);
   });
 
-  test('ranks a description match above the main code of its category', () => {
+  it('ranks a description match above the main code of its category', () => {
     expect(searchCodes('dentist').slice(0, 2)).toEqual(['8021', '8099']);
   });
 
-  test('ranks the main code above a rare code that repeats the category name', () => {
+  it('ranks the main code above a rare code that repeats the category name', () => {
     expect(searchCodes('entertainment')[0]).toBe('7999');
   });
 
-  test('ranks a whole word above a word prefix', () => {
+  it('ranks a whole word above a word prefix', () => {
     const codes = searchCodes('bar');
 
     expect(codes.filter(code => ['5813', '7230'].includes(code))).toEqual([

@@ -11,13 +11,13 @@ const BAKERY = buildMerchant({name: 'Bakery'});
 const CAFE = buildMerchant({name: 'Café'});
 const DATA = buildUserData({merchants: [BAKERY, CAFE]});
 
-test('adds a merchant', () => {
+it('adds a merchant', () => {
   const {data, result} = addMerchant(DATA, DRAFT, CHANGE_CONTEXT);
 
   expect(data.merchants).toEqual([BAKERY, CAFE, {...DRAFT, id: result.id}]);
 });
 
-test('refuses to add a name that differs only in case and accents', () => {
+it('refuses to add a name that differs only in case and accents', () => {
   const draft = {...DRAFT, name: 'CAFE'};
 
   expect(getErrorCode(() => addMerchant(DATA, draft, CHANGE_CONTEXT))).toBe(
@@ -25,7 +25,7 @@ test('refuses to add a name that differs only in case and accents', () => {
   );
 });
 
-test.each([
+it.each([
   [999, null],
   [1000, 'merchantLimit'],
 ])('adding after %i merchants gives the error %p', (count, expected) => {
@@ -40,7 +40,7 @@ test.each([
   ).toBe(expected);
 });
 
-test('updates a merchant that keeps its name', () => {
+it('updates a merchant that keeps its name', () => {
   const draft = {...DRAFT, name: 'Bakery'};
 
   expect(updateMerchant(DATA, {id: BAKERY.id, draft}).merchants).toEqual([
@@ -49,7 +49,7 @@ test('updates a merchant that keeps its name', () => {
   ]);
 });
 
-test("refuses to rename a merchant to another's name", () => {
+it("refuses to rename a merchant to another's name", () => {
   const draft = {...DRAFT, name: 'Café'};
 
   expect(getErrorCode(() => updateMerchant(DATA, {id: BAKERY.id, draft}))).toBe(
@@ -57,6 +57,6 @@ test("refuses to rename a merchant to another's name", () => {
   );
 });
 
-test('deletes a merchant', () => {
+it('deletes a merchant', () => {
   expect(deleteMerchant(DATA, BAKERY.id).merchants).toEqual([CAFE]);
 });

@@ -2,7 +2,7 @@ import {parseMerchantForm} from './parseMerchantForm';
 
 const VALUES = {name: 'Corner market ', mccCode: '', categoryKey: 'groceries'};
 
-test.each([
+it.each([
   [' ', null],
   ['5411 ', '5411'],
 ])('reads the code %j as %p', (text, mccCode) => {
@@ -12,7 +12,7 @@ test.each([
   });
 });
 
-test.each([
+it.each([
   ['name', 'required', ' '],
   ['name', 'tooLong', 'n'.repeat(41)],
   ['mccCode', 'invalid', '541'],

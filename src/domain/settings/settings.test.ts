@@ -1,6 +1,6 @@
 import {createDefaultSettings, settingsSchema} from './settings';
 
-test('starts with the list, the system look and language, and no reminder', () => {
+it('starts with the list, the system look and language, and no reminder', () => {
   expect(createDefaultSettings('2027-03')).toEqual({
     schemaVersion: 1,
     selectedMonth: '2027-03',
@@ -12,7 +12,7 @@ test('starts with the list, the system look and language, and no reminder', () =
   });
 });
 
-test.each([0, 32, 1.5])('refuses the reminder day %p', dayOfMonth => {
+it.each([0, 32, 1.5])('refuses the reminder day %p', dayOfMonth => {
   const settings = {
     ...createDefaultSettings('2027-03'),
     reminder: {isEnabled: true, dayOfMonth},

@@ -2,7 +2,7 @@ import {isOverStorageLimit} from './limits';
 
 const LIMIT_BYTES = 20 * 1024 * 1024;
 
-test.each([
+it.each([
   ['a', 1],
   ['я', 2],
   ['€', 3],

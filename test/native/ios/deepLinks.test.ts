@@ -1,6 +1,6 @@
 import {readProjectFile} from '../contracts';
 
-test.each([
+it.each([
   [
     'a widget tapped while the app runs',
     'AppDelegate.swift',

@@ -18,13 +18,13 @@ describe('the widget', () => {
   const contractPath = 'src/domain/widget/widgetSnapshot.ts';
   const swiftPath = 'ios/WhichbackWidget/WidgetSnapshot.swift';
 
-  test('decodes the own and inherited fields of WidgetSnapshot', () => {
+  it('decodes the own and inherited fields of WidgetSnapshot', () => {
     expect(getPropertyNames(swiftPath, 'WidgetSnapshot').sort()).toEqual(
       getExpectedFields(contractPath, 'WidgetSnapshot', 'WidgetMonth'),
     );
   });
 
-  test.each([
+  it.each([
     'WidgetMonth',
     'WidgetCard',
     'WidgetCategory',
@@ -41,7 +41,7 @@ describe('the reminder scheduler', () => {
   const contractPath = 'src/services/ReminderScheduler/ReminderScheduler.ts';
   const swiftPath = `${MODULES_DIRECTORY}/ReminderScheduler/ReminderSchedule.swift`;
 
-  test.each(['ReminderSchedule', 'Reminder'])(
+  it.each(['ReminderSchedule', 'Reminder'])(
     'decodes the fields of %s',
     typeName => {
       expect(getPropertyNames(swiftPath, typeName).sort()).toEqual(
@@ -55,7 +55,7 @@ describe('the text recogniser', () => {
   const contractPath = 'src/specs/NativeTextRecognizer.ts';
   const directory = `${MODULES_DIRECTORY}/TextRecognizer`;
 
-  test.each([
+  it.each([
     ['ImageInfo', 'getImageInfo'],
     ['RecognizedWord', 'serializeWord'],
   ])('returns the fields of %s', (typeName, functionName) => {
@@ -68,7 +68,7 @@ describe('the text recogniser', () => {
   });
 
   // The other options are for Tesseract.
-  test('reads the region and the scale of RecognitionOptions', () => {
+  it('reads the region and the scale of RecognitionOptions', () => {
     const source = readProjectFile(`${directory}/RCTNativeTextRecognizer.mm`);
     const expectedFields = getExpectedFields(
       contractPath,

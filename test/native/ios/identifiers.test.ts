@@ -7,7 +7,7 @@ const BUNDLE_IDENTIFIER = 'app.whichback';
 const APP_GROUP = `group.${BUNDLE_IDENTIFIER}`;
 
 describe.each(CONFIGURATIONS)('in %s', configuration => {
-  test.each([
+  it.each([
     [APP_TARGET, BUNDLE_IDENTIFIER],
     [WIDGET_TARGET, `${BUNDLE_IDENTIFIER}.widget`],
   ])('%s has the bundle identifier %s', (target, expectedIdentifier) => {
@@ -17,31 +17,31 @@ describe.each(CONFIGURATIONS)('in %s', configuration => {
   });
 });
 
-test.each(TARGETS)('%s is entitled to the App Group only', target => {
+it.each(TARGETS)('%s is entitled to the App Group only', target => {
   expect(parsePlistFile(`ios/${target}/${target}.entitlements`)).toEqual({
     'com.apple.security.application-groups': [APP_GROUP],
   });
 });
 
-test('the snapshot file is in the App Group', () => {
+it('the snapshot file is in the App Group', () => {
   expect(readProjectFile('ios/Shared/SnapshotFile.swift')).toContain(
     `appGroupIdentifier = "${APP_GROUP}"`,
   );
 });
 
-test('the app registers its URL scheme', () => {
+it('the app registers its URL scheme', () => {
   expect(
     parsePlistFile('ios/Whichback/Info.plist').CFBundleURLTypes,
   ).toMatchObject([{CFBundleURLSchemes: [URL_SCHEME]}]);
 });
 
-test('the widget links to the Cards screen', () => {
+it('the widget links to the Cards screen', () => {
   expect(
     readProjectFile('ios/WhichbackWidget/Views/CashbackWidgetView.swift'),
   ).toContain(`.widgetURL(URL(string: "${URL_SCHEME}://cards"))`);
 });
 
-test('the app delegate starts the component that app.json names', () => {
+it('the app delegate starts the component that app.json names', () => {
   expect(readProjectFile('ios/Whichback/AppDelegate.swift')).toContain(
     `withModuleName: "${appJson.name}"`,
   );

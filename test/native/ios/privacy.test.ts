@@ -17,14 +17,14 @@ function findSourcesMatching(pattern) {
   );
 }
 
-test.each(TARGETS)('%s declares no tracking and no collected data', target => {
+it.each(TARGETS)('%s declares no tracking and no collected data', target => {
   expect(parsePlistFile(`ios/${target}/PrivacyInfo.xcprivacy`)).toMatchObject({
     NSPrivacyCollectedDataTypes: [],
     NSPrivacyTracking: false,
   });
 });
 
-test("the app declares its dependencies' required-reason APIs", () => {
+it("the app declares its dependencies' required-reason APIs", () => {
   const expectedReasons = Object.keys(packageJson.dependencies)
     .flatMap(name => listFiles(`node_modules/${name}`, /\.xcprivacy$/))
     .flatMap(readApiReasons);
@@ -34,7 +34,7 @@ test("the app declares its dependencies' required-reason APIs", () => {
   ).toEqual(new Set(expectedReasons));
 });
 
-test('no native source uses a required-reason API', () => {
+it('no native source uses a required-reason API', () => {
   expect(
     findSourcesMatching(
       /UserDefaults|AppStorage|(creation|modification)Date|systemUptime|volume\w+Capacity/i,
@@ -42,13 +42,13 @@ test('no native source uses a required-reason API', () => {
   ).toEqual([]);
 });
 
-test('no native source uses a network API', () => {
+it('no native source uses a network API', () => {
   expect(
     findSourcesMatching(/URLSession|URLConnection|NWConnection|WKWebView/),
   ).toEqual([]);
 });
 
-test('the photo library is the only protected resource that the app names', () => {
+it('the photo library is the only protected resource that the app names', () => {
   const keys = Object.keys(parsePlistFile('ios/Whichback/Info.plist'));
 
   expect(keys.filter(key => key.endsWith('UsageDescription'))).toEqual([
@@ -57,7 +57,7 @@ test('the photo library is the only protected resource that the app names', () =
 });
 
 describe('backup exclusion', () => {
-  test.each([
+  it.each([
     [
       'runs at launch',
       'Whichback/AppDelegate.swift',

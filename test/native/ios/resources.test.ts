@@ -30,7 +30,7 @@ function readStringKeys(filePath) {
   return new Set(findCaptures(readProjectFile(filePath), /^"(.+?)"/gm));
 }
 
-test.each([
+it.each([
   [APP_TARGET, [TEXT_FONT_DIRECTORY, ICON_FONT_DIRECTORY]],
   [WIDGET_TARGET, [TEXT_FONT_DIRECTORY]],
 ])('%s registers its fonts', (target, directories) => {
@@ -43,7 +43,7 @@ test.each([
   );
 });
 
-test.each(listIosFiles(/\.(appiconset|imageset)$/))(
+it.each(listIosFiles(/\.(appiconset|imageset)$/))(
   '%s lists the images that it contains',
   directory => {
     const {images} = JSON.parse(readProjectFile(`${directory}/Contents.json`));
@@ -54,14 +54,14 @@ test.each(listIosFiles(/\.(appiconset|imageset)$/))(
   },
 );
 
-test.each(listIosFiles(/Contents\.json$/))(
+it.each(listIosFiles(/Contents\.json$/))(
   '%s is an asset catalogue entry',
   filePath => {
     expect(JSON.parse(readProjectFile(filePath)).info.version).toBe(1);
   },
 );
 
-test.each(TARGETS)(
+it.each(TARGETS)(
   '%s has exactly the colours and images that it uses',
   target => {
     const usedNames = findInSources(
@@ -77,11 +77,11 @@ test.each(TARGETS)(
 );
 
 describe.each(LANGUAGES)('the %s localisation', language => {
-  test('is a region of the project', () => {
+  it('is a region of the project', () => {
     expect(project.knownRegions).toContain(language);
   });
 
-  test('has exactly the strings that the widget uses', () => {
+  it('has exactly the strings that the widget uses', () => {
     expect(
       readStringKeys(
         `ios/WhichbackWidget/${language}.lproj/Localizable.strings`,
@@ -91,7 +91,7 @@ describe.each(LANGUAGES)('the %s localisation', language => {
     );
   });
 
-  test('explains the photo permission', () => {
+  it('explains the photo permission', () => {
     expect(
       readStringKeys(`ios/Whichback/${language}.lproj/InfoPlist.strings`),
     ).toContain('NSPhotoLibraryUsageDescription');

@@ -2,36 +2,36 @@ import {parseXmlFile, readProjectFile} from '../contracts';
 import {listIosFiles, parsePlistFile} from './iosFiles';
 import {findSyntaxErrors} from './swiftSource';
 
-test.each([
+it.each([
   ['an unexpected token', 'let = 1'],
   ['a missing token', 'func reload(count: Int {}'],
 ])('the Swift syntax check reports %s', (_, source) => {
   expect(findSyntaxErrors(source)).not.toEqual([]);
 });
 
-test.each(listIosFiles(/\.swift$/))('%s is valid Swift syntax', filePath => {
+it.each(listIosFiles(/\.swift$/))('%s is valid Swift syntax', filePath => {
   expect(findSyntaxErrors(readProjectFile(filePath))).toEqual([]);
 });
 
-test.each(listIosFiles(/\.(plist|entitlements|xcprivacy)$/))(
+it.each(listIosFiles(/\.(plist|entitlements|xcprivacy)$/))(
   '%s is a property list',
   filePath => {
     expect(() => parsePlistFile(filePath)).not.toThrow();
   },
 );
 
-test.each(listIosFiles(/\.(storyboard|xcscheme)$/))(
+it.each(listIosFiles(/\.(storyboard|xcscheme)$/))(
   '%s is well-formed XML',
   filePath => {
     expect(() => parseXmlFile(filePath)).not.toThrow();
   },
 );
 
-test.each(listIosFiles(/\.strings$/))('%s has one entry a line', filePath => {
+it.each(listIosFiles(/\.strings$/))('%s has one entry a line', filePath => {
   expect(readProjectFile(filePath)).toMatch(/^("[\w.]+" = "[^"\n]+";\n+)+$/);
 });
 
-test('no file has text from the React Native template', () => {
+it('no file has text from the React Native template', () => {
   const templateText =
     /Powered by React Native|HelloWorld|org\.reactjs|WhichbackTests/;
 

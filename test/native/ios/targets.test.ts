@@ -12,7 +12,7 @@ import {
 
 const PLUGINS_SUBFOLDER_SPEC = 13;
 
-test.each(['project.pbxproj', 'xcshareddata/xcschemes/Whichback.xcscheme'])(
+it.each(['project.pbxproj', 'xcshareddata/xcschemes/Whichback.xcscheme'])(
   'every object id in %s resolves',
   fileName => {
     const ids = findCaptures(
@@ -25,7 +25,7 @@ test.each(['project.pbxproj', 'xcshareddata/xcschemes/Whichback.xcscheme'])(
 );
 
 describe.each(TARGETS)('%s', target => {
-  test('compiles its own and the shared sources', () => {
+  it('compiles its own and the shared sources', () => {
     const expectedFiles = [
       ...listFiles(`ios/${target}`, /\.(swift|mm)$/),
       ...listFiles('ios/Shared', /\.swift$/),
@@ -36,7 +36,7 @@ describe.each(TARGETS)('%s', target => {
     );
   });
 
-  test('bundles its own resources and the fonts', () => {
+  it('bundles its own resources and the fonts', () => {
     const expectedFiles = [
       ...listFiles(
         `ios/${target}`,
@@ -53,18 +53,18 @@ describe.each(TARGETS)('%s', target => {
   describe.each(CONFIGURATIONS)('in %s', configuration => {
     const settings = getBuildSettings(target, configuration);
 
-    test('uses its own Info.plist and entitlements', () => {
+    it('uses its own Info.plist and entitlements', () => {
       expect(settings).toMatchObject({
         INFOPLIST_FILE: `${target}/Info.plist`,
         CODE_SIGN_ENTITLEMENTS: `${target}/${target}.entitlements`,
       });
     });
 
-    test('has the version of package.json', () => {
+    it('has the version of package.json', () => {
       expect(settings.MARKETING_VERSION).toBe(APP_VERSION);
     });
 
-    test('has the deployment target of the Podfile', () => {
+    it('has the deployment target of the Podfile', () => {
       const [version] = findCaptures(
         readProjectFile('ios/Podfile'),
         /platform :ios, '(.+)'/g,
@@ -79,13 +79,13 @@ describe('the widget extension', () => {
   const app = getTarget(APP_TARGET);
   const phases = getObjects(app.buildPhases);
 
-  test('is a dependency of the app', () => {
+  it('is a dependency of the app', () => {
     const targetIds = getObjects(app.dependencies).map(({target}) => target);
 
     expect(getObjects(targetIds)).toMatchObject([{name: WIDGET_TARGET}]);
   });
 
-  test("is copied into the app's PlugIns directory", () => {
+  it("is copied into the app's PlugIns directory", () => {
     const {files} = phases.find(
       phase => phase.dstSubfolderSpec === PLUGINS_SUBFOLDER_SPEC,
     );
@@ -95,7 +95,7 @@ describe('the widget extension', () => {
     ]);
   });
 
-  test('is embedded before the bundle script, which avoids a build cycle', () => {
+  it('is embedded before the bundle script, which avoids a build cycle', () => {
     const phaseNames = phases.map(({name}) => name);
     const scriptIndex = phaseNames.indexOf(
       'Bundle React Native code and images',
@@ -106,7 +106,7 @@ describe('the widget extension', () => {
     );
   });
 
-  test('declares the WidgetKit extension point', () => {
+  it('declares the WidgetKit extension point', () => {
     expect(
       parsePlistFile('ios/WhichbackWidget/Info.plist').NSExtension,
     ).toEqual({

@@ -66,14 +66,14 @@ beforeAll(() => {
   specHeader = generateSpecHeader();
 });
 
-test('the modules import the header that codegen writes', () => {
+it('the modules import the header that codegen writes', () => {
   expect(readProjectFile('ios/Whichback/Modules/ModuleSupport.h')).toContain(
     `#import <${SPEC_HEADER_PATH}>`,
   );
 });
 
 // The modules import Whichback-Swift.h, which declares every other class.
-test('Swift subclasses of React Native classes are private', () => {
+it('Swift subclasses of React Native classes are private', () => {
   const declarations = listIosFiles(/\.swift$/).flatMap(filePath =>
     findCaptures(readProjectFile(filePath), /^(.*class \w+: RCT\w+)/gm),
   );
@@ -89,7 +89,7 @@ describe.each(getTurboModules())('$name', ({name}) => {
   const directory = `ios/Whichback/Modules/${swiftClass}`;
   const providerSource = readProjectFile(`${directory}/${providerClass}.mm`);
 
-  test.each([
+  it.each([
     ['adopts its spec', `@interface ${providerClass} : NSObject <${name}Spec>`],
     ['reports its name', `return @"${name}";`],
     ['creates its JSI binding', `<facebook::react::${name}SpecJSI>(params)`],
@@ -97,7 +97,7 @@ describe.each(getTurboModules())('$name', ({name}) => {
     expect(providerSource).toContain(expectedCode);
   });
 
-  test('implements the methods that codegen declares', () => {
+  it('implements the methods that codegen declares', () => {
     const [protocol] = specHeader
       .split(`@protocol ${name}Spec `)[1]
       .split('@end');
@@ -107,7 +107,7 @@ describe.each(getTurboModules())('$name', ({name}) => {
     );
   });
 
-  test('sends the selectors that its Swift class exposes', () => {
+  it('sends the selectors that its Swift class exposes', () => {
     const swiftSource = readProjectFile(`${directory}/${swiftClass}.swift`);
 
     expect(findSentSelectors(providerSource, swiftClass)).toEqual(

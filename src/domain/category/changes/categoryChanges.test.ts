@@ -19,7 +19,7 @@ describe('addCategory', () => {
     return addCategory(buildUserData({categories}), request, CHANGE_CONTEXT);
   }
 
-  test.each([null, '2027-03', '2027-01'])(
+  it.each([null, '2027-03', '2027-01'])(
     'adds one manual row in March when repeated through %p',
     repeatThroughMonth => {
       expect(
@@ -28,7 +28,7 @@ describe('addCategory', () => {
     },
   );
 
-  test.each([
+  it.each([
     ['Fast food', ' FAST  FOOD'],
     ['Café', 'cafe'],
     ['Пятёрочка', 'Пятерочка'],
@@ -41,28 +41,28 @@ describe('addCategory', () => {
     );
   });
 
-  test.each([{month: '2027-04'}, {cardId: 'other'}])(
+  it.each([{month: '2027-04'}, {cardId: 'other'}])(
     'allows a name that is saved with %j',
     overrides => {
       expect(addDraft([buildCategory(overrides)]).result.addedCount).toBe(1);
     },
   );
 
-  test.each([
+  it.each([
     [49, null],
     [50, 'categoryLimit'],
   ])('after %i categories gives the error %p', (count, expected) => {
     expect(getErrorCode(() => addDraft(buildCategories(count)))).toBe(expected);
   });
 
-  test.each([
+  it.each([
     [{cardId: 'deleted'}, 'notFound'],
     [{percent: 1.25}, 'invalidValue'],
   ])('refuses %j with %s', (overrides, expected) => {
     expect(getErrorCode(() => addDraft([], overrides))).toBe(expected);
   });
 
-  test('links repeated months as one series', () => {
+  it('links repeated months as one series', () => {
     const {categories} = addDraft([], {month: '2027-11'}, '2028-01').data;
 
     const {seriesId} = categories[0];
@@ -74,7 +74,7 @@ describe('addCategory', () => {
     ]);
   });
 
-  test('skips and counts later months that have the name', () => {
+  it('skips and counts later months that have the name', () => {
     const {result} = addDraft(
       [buildCategory({month: '2027-04'})],
       {},
@@ -84,7 +84,7 @@ describe('addCategory', () => {
     expect(result).toEqual({addedCount: 2, skippedCount: 1});
   });
 
-  test('does not repeat a reached cap', () => {
+  it('does not repeat a reached cap', () => {
     const {data} = addDraft([], {status: 'capReached'}, '2027-04');
 
     expect(data.categories.map(row => row.status)).toEqual([
@@ -102,7 +102,7 @@ describe('changes within a series', () => {
     ],
   });
 
-  test.each([
+  it.each([
     ['month', ['2027-02', '2027-04', 'otherSeries']],
     ['series', ['2027-02', 'otherSeries']],
   ])('deleting March in the %s scope leaves %j', (scope, expected) => {
@@ -111,7 +111,7 @@ describe('changes within a series', () => {
     expect(categories.map(row => row.id)).toEqual(expected);
   });
 
-  test.each([
+  it.each([
     ['month', ['active', 'capReached', 'active', 'active']],
     ['series', ['active', 'capReached', 'capReached', 'active']],
   ])('marking March in the %s scope gives %j', (scope, expected) => {
@@ -124,7 +124,7 @@ describe('changes within a series', () => {
     expect(categories.map(row => row.status)).toEqual(expected);
   });
 
-  test('categories outside any series do not form one', () => {
+  it('categories outside any series do not form one', () => {
     const march = buildCategory({month: '2027-03'});
     const april = buildCategory({month: '2027-04'});
 

@@ -16,7 +16,7 @@ function copyMarchToApril(categories, cardId) {
   return {result, copies: data.categories.slice(categories.length)};
 }
 
-test('copies the terms into a new record outside any series', () => {
+it('copies the terms into a new record outside any series', () => {
   const category = buildCategory({
     mccCodes: ['4511'],
     mccRanges: [{start: '3000', end: '3299'}],
@@ -36,7 +36,7 @@ test('copies the terms into a new record outside any series', () => {
   ]);
 });
 
-test.each([
+it.each([
   ['capReached', 'active'],
   ['conditional', 'conditional'],
   ['notActivated', 'notActivated'],
@@ -46,7 +46,7 @@ test.each([
   ]);
 });
 
-test('skips a name that the card has in the target month', () => {
+it('skips a name that the card has in the target month', () => {
   const {result} = copyMarchToApril([
     buildCategory({name: 'Groceries'}),
     buildCategory({name: 'Cafes'}),
@@ -57,7 +57,7 @@ test('skips a name that the card has in the target month', () => {
   expect(result).toEqual({copiedCount: 2, skippedCount: 1});
 });
 
-test('copies a name that only another card has in the target month', () => {
+it('copies a name that only another card has in the target month', () => {
   const {result} = copyMarchToApril([
     buildCategory(),
     buildCategory({cardId: 'other', month: '2027-04'}),
@@ -66,7 +66,7 @@ test('copies a name that only another card has in the target month', () => {
   expect(result).toEqual({copiedCount: 1, skippedCount: 0});
 });
 
-test('copies one card alone', () => {
+it('copies one card alone', () => {
   const categories = [buildCategory(), buildCategory({cardId: 'other'})];
 
   expect(copyMarchToApril(categories, 'other').copies).toMatchObject([
@@ -74,13 +74,13 @@ test('copies one card alone', () => {
   ]);
 });
 
-test('neither copies nor counts a category without a card', () => {
+it('neither copies nor counts a category without a card', () => {
   const {result} = copyMarchToApril([buildCategory({cardId: 'missing'})]);
 
   expect(result).toEqual({copiedCount: 0, skippedCount: 0});
 });
 
-test('refuses a copy that would pass the category limit', () => {
+it('refuses a copy that would pass the category limit', () => {
   const categories = [
     buildCategory(),
     ...buildCategories(50, {month: '2027-04'}),

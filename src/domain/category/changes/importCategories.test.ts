@@ -19,7 +19,7 @@ function importIntoMarch(categories, rows) {
   return {categories: data.categories, result};
 }
 
-test('adds a row to the card and month, from a screenshot', () => {
+it('adds a row to the card and month, from a screenshot', () => {
   expect(importIntoMarch([], [TAXI])).toMatchObject({
     categories: [
       {...TAXI, cardId: 'card', month: '2027-03', source: 'screenshot'},
@@ -28,7 +28,7 @@ test('adds a row to the card and month, from a screenshot', () => {
   });
 });
 
-test("a new row inherits the card's latest codes for its name", () => {
+it("a new row inherits the card's latest codes for its name", () => {
   const february = buildCategory({name: 'TAXI', month: '2027-02', ...CODES});
 
   expect(importIntoMarch([february], [TAXI]).categories[1]).toMatchObject(
@@ -36,7 +36,7 @@ test("a new row inherits the card's latest codes for its name", () => {
   );
 });
 
-test('an existing row takes the percent and keeps its name, codes, note and series', () => {
+it('an existing row takes the percent and keeps its name, codes, note and series', () => {
   const existing = buildCategory({
     ...TAXI,
     ...CODES,
@@ -52,7 +52,7 @@ test('an existing row takes the percent and keeps its name, codes, note and seri
   });
 });
 
-test.each([{status: 'conditional'}, {icon: 'car'}])(
+it.each([{status: 'conditional'}, {icon: 'car'}])(
   'an existing row takes the reviewed %j',
   edit => {
     const {categories} = importIntoMarch(
@@ -64,7 +64,7 @@ test.each([{status: 'conditional'}, {icon: 'car'}])(
   },
 );
 
-test('skips an unchanged row', () => {
+it('skips an unchanged row', () => {
   const existing = buildCategory(TAXI);
 
   expect(importIntoMarch([existing], [TAXI])).toEqual({
@@ -73,7 +73,7 @@ test('skips an unchanged row', () => {
   });
 });
 
-test.each([
+it.each([
   ['duplicateName', [], [TAXI, {...TAXI, name: 'taxi '}]],
   ['categoryLimit', buildCategories(49), [TAXI, {...TAXI, name: 'Cafes'}]],
   ['invalidValue', [], [{...TAXI, percent: 1.25}]],

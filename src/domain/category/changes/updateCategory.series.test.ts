@@ -25,7 +25,7 @@ function updateFromMarch(categories, overrides, repeatThroughMonth) {
 }
 
 describe('terms', () => {
-  test.each([
+  it.each([
     {name: 'Food'},
     {icon: 'basket'},
     {percent: 7},
@@ -47,7 +47,7 @@ describe('terms', () => {
     ]);
   });
 
-  test("editing the percent does not spread this month's status", () => {
+  it("editing the percent does not spread this month's status", () => {
     const categories = [{...MARCH, status: 'capReached'}, APRIL];
 
     const {rows} = updateFromMarch(
@@ -59,7 +59,7 @@ describe('terms', () => {
     expect(rows[1]).toMatchObject({percent: 7, status: 'active'});
   });
 
-  test("editing the name keeps a later month's own rate and codes", () => {
+  it("editing the name keeps a later month's own rate and codes", () => {
     const april = {...APRIL, percent: 10, mccCodes: ['5499']};
 
     const {rows} = updateFromMarch([MARCH, april], {name: 'Food'}, '2027-04');
@@ -67,7 +67,7 @@ describe('terms', () => {
     expect(rows[1]).toEqual({...april, name: 'Food'});
   });
 
-  test('a later category of the same name outside the series is unchanged', () => {
+  it('a later category of the same name outside the series is unchanged', () => {
     const copy = buildCategory({month: '2027-06', source: 'copied'});
 
     expect(
@@ -75,7 +75,7 @@ describe('terms', () => {
     ).toContain(copy);
   });
 
-  test('renaming skips a later month that has the new name', () => {
+  it('renaming skips a later month that has the new name', () => {
     const food = buildCategory({name: 'Food', month: '2027-04'});
 
     const {rows, result} = updateFromMarch(
@@ -95,7 +95,7 @@ describe('terms', () => {
 });
 
 describe('length', () => {
-  test.each([
+  it.each([
     ['2027-04', ['2027-02', '2027-03', '2027-04']],
     [null, ['2027-02', '2027-03']],
   ])(
@@ -107,7 +107,7 @@ describe('length', () => {
     },
   );
 
-  test('a later month extends the series with the edited terms', () => {
+  it('a later month extends the series with the edited terms', () => {
     const {rows} = updateFromMarch(SERIES, {percent: 7}, '2027-06');
 
     expect(rows.at(-1)).toMatchObject({
@@ -117,7 +117,7 @@ describe('length', () => {
     });
   });
 
-  test('extending skips and counts months that have the name', () => {
+  it('extending skips and counts months that have the name', () => {
     const categories = [...SERIES, buildCategory({month: '2027-06'})];
 
     expect(updateFromMarch(categories, {}, '2027-07').result).toEqual({
@@ -126,7 +126,7 @@ describe('length', () => {
     });
   });
 
-  test('a deleted month stays deleted', () => {
+  it('a deleted month stays deleted', () => {
     expect(
       updateFromMarch([MARCH, MAY], {percent: 7}, '2027-05').months,
     ).toEqual(['2027-03', '2027-05']);
@@ -134,7 +134,7 @@ describe('length', () => {
 });
 
 describe('moving', () => {
-  test.each([
+  it.each([
     ['2027-04', '2027-06', ['2027-04', '2027-05', '2027-06']],
     ['2027-02', '2027-04', ['2027-02', '2027-03', '2027-04']],
     ['2027-08', '2027-09', ['2027-08', '2027-09']],
@@ -152,7 +152,7 @@ describe('moving', () => {
     },
   );
 
-  test('months that move to another card become a series of their own', () => {
+  it('months that move to another card become a series of their own', () => {
     const {rows} = updateFromMarch(
       [FEBRUARY, MARCH, APRIL],
       {cardId: 'other'},

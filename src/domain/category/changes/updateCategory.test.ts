@@ -21,7 +21,7 @@ function updateMarch(categories, overrides, repeatThroughMonth = null) {
 describe('a single category', () => {
   const march = buildCategory({id: '2027-03', source: 'screenshot'});
 
-  test('keeps its id, source, creation time and index', () => {
+  it('keeps its id, source, creation time and index', () => {
     const taxi = buildCategory({name: 'Taxi'});
 
     expect(updateMarch([march, taxi], {percent: 7})).toEqual([
@@ -30,11 +30,11 @@ describe('a single category', () => {
     ]);
   });
 
-  test('can change the case of its own name', () => {
+  it('can change the case of its own name', () => {
     expect(updateMarch([march], {name: 'GROCERIES'})[0].name).toBe('GROCERIES');
   });
 
-  test.each([{name: 'Taxi'}, {month: '2027-04'}])(
+  it.each([{name: 'Taxi'}, {month: '2027-04'}])(
     'cannot become a duplicate through %j',
     overrides => {
       const categories = [march, buildCategory(overrides)];
@@ -45,13 +45,13 @@ describe('a single category', () => {
     },
   );
 
-  test('can be edited in a full month', () => {
+  it('can be edited in a full month', () => {
     expect(
       updateMarch([march, ...buildCategories(49)], {name: 'Food'})[0].name,
     ).toBe('Food');
   });
 
-  test('cannot move into a full month', () => {
+  it('cannot move into a full month', () => {
     const categories = [march, ...buildCategories(50, {month: '2027-04'})];
 
     expect(
@@ -59,13 +59,13 @@ describe('a single category', () => {
     ).toBe('categoryLimit');
   });
 
-  test('cannot move to a missing card', () => {
+  it('cannot move to a missing card', () => {
     expect(getErrorCode(() => updateMarch([march], {cardId: 'deleted'}))).toBe(
       'notFound',
     );
   });
 
-  test('starts a series when repeated', () => {
+  it('starts a series when repeated', () => {
     const categories = updateMarch([march], {percent: 7}, '2027-04');
 
     const {seriesId} = categories[0];
@@ -81,7 +81,7 @@ describe('a single category', () => {
 describe('one month of a series', () => {
   const series = buildSeries('2027-02', '2027-03', '2027-04');
 
-  test.each([null, '2027-04'])(
+  it.each([null, '2027-04'])(
     'changes alone when repeated through %p',
     repeatThroughMonth => {
       expect(updateMarch(series, {percent: 7}, repeatThroughMonth)).toEqual([
@@ -92,7 +92,7 @@ describe('one month of a series', () => {
     },
   );
 
-  test('leaves the series when moved', () => {
+  it('leaves the series when moved', () => {
     expect(updateMarch(series, {month: '2027-08'}, '2027-04')).toEqual([
       series[0],
       {...series[1], month: '2027-08', seriesId: null},
@@ -100,7 +100,7 @@ describe('one month of a series', () => {
     ]);
   });
 
-  test('extends the series without spreading its own terms', () => {
+  it('extends the series without spreading its own terms', () => {
     expect(updateMarch(series, {percent: 7}, '2027-05')[3]).toMatchObject({
       month: '2027-05',
       percent: 5,
