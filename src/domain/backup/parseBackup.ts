@@ -13,7 +13,7 @@ import {parseBackupRecords} from './parseBackupRecords';
 
 export {BackupFormatError};
 
-export interface Backup extends UserData {
+interface Backup extends UserData {
   schemaVersion: typeof SCHEMA_VERSION;
 }
 

@@ -7,15 +7,12 @@ import {type CategoryDraft, categoryDraftSchema} from './category';
 import {parsePercent, type PercentErrorCode} from './parsePercent';
 
 /** `name`, `percent` and `note` are as typed; the other fields come from pickers. */
-export interface CategoryFormValues extends Omit<
-  CategoryDraft,
-  'percent' | 'note'
-> {
+interface CategoryFormValues extends Omit<CategoryDraft, 'percent' | 'note'> {
   percent: string;
   note: string;
 }
 
-export interface CategoryFormErrors {
+interface CategoryFormErrors {
   cardId?: 'required';
   name?: NameErrorCode;
   percent?: PercentErrorCode;

@@ -1,7 +1,7 @@
 import type {MccRange} from './mccCode';
 import {mergeMccLists} from './mccList';
 
-export type ParsedMccCodes = {
+type ParsedMccCodes = {
   codes: string[];
   ranges: MccRange[];
   /** Distinct tokens that are neither a code nor an ascending range, as typed. */

@@ -7,7 +7,7 @@ import type {MccEntry} from './mccEntries';
 import {parseMccCodes} from './parseMccCodes';
 import {searchMccEntries} from './searchMccEntries';
 
-export interface ReferenceResult {
+interface ReferenceResult {
   entries: MccEntry[];
   merchants: KnownMerchant[];
   /** The code in the query, when the reference lacks it. */

@@ -9,7 +9,7 @@ import {
 } from './merchantSpellings';
 
 /** A well-known chain or service. */
-export interface BundledMerchant {
+interface BundledMerchant {
   name: Localized;
   /** Transliterations, short forms and former names, other than `name`. */
   spellings: string[];

@@ -2,7 +2,7 @@ import {getMccEntry} from '../mcc/mccEntries';
 import {findBundledMerchant} from './bundledMerchants';
 import type {MerchantFormValues} from './parseMerchantForm';
 
-export interface MerchantCategory {
+interface MerchantCategory {
   categoryKey: string;
   source: 'code' | 'selection' | 'name';
 }

@@ -10,7 +10,7 @@ import {
 } from '../mcc/mccList';
 import {getCategoryIndex, type RankingData} from './indexing/categoryIndex';
 
-export interface CodeAddition {
+interface CodeAddition {
   /** The category's own codes and the added one. */
   mccList: MccList;
   /**

@@ -7,7 +7,7 @@ import {listCardsNeedingMonth, type RoutineData} from './listCardsNeedingMonth';
 /** Banks publish next month's offers from about this day of the month. */
 const NEXT_MONTH_START_DAY = 25;
 
-export interface MonthToSetUp {
+interface MonthToSetUp {
   month: MonthKey;
   /** The cards that need `month`; never empty. */
   cards: Card[];

@@ -5,7 +5,7 @@ import {suggestCategoryIcon} from '../categoryIcons';
 import {getStandardCategory, STANDARD_CATEGORIES} from '../standardCategories';
 import {type CategoryTerm, getCategoryTerms} from './categoryTerms';
 
-export interface CategoryNameSuggestion {
+interface CategoryNameSuggestion {
   name: string;
   icon: string;
 }

@@ -1,7 +1,7 @@
 import type {Box} from '../geometry/box';
 
 /** The name of a Tesseract model. */
-export type RecognitionLanguage = 'eng' | 'rus';
+type RecognitionLanguage = 'eng' | 'rus';
 
 export type ImageSize = Pick<Box, 'width' | 'height'>;
 
