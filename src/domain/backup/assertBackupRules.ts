@@ -1,6 +1,6 @@
 import type {CashbackCategory} from '../category/category';
 import {CategoryNameIndex} from '../category/changes/CategoryNameIndex';
-import {normalizeText} from '../text/normalizeText';
+import {NameSet} from '../text/NameSet';
 import {
   isOverStorageLimit,
   MAX_CARD_COUNT,
@@ -79,15 +79,13 @@ function tryAddCategory(
 }
 
 function assertUniqueMerchantNames({merchants}: UserData): void {
-  const names = new Set<string>();
+  const names = new NameSet();
   merchants.forEach((merchant, index) => {
-    const name = normalizeText(merchant.name);
-    if (names.has(name)) {
+    if (!names.tryAdd(merchant.name)) {
       throw new BackupFormatError({
         type: 'duplicateName',
         record: getRecordReference('merchants', index, merchant),
       });
     }
-    names.add(name);
   });
 }

@@ -1,7 +1,8 @@
+import {BYTES_PER_MEGABYTE} from '../userData/limits';
 import {BackupFormatError} from './BackupFormatError';
 
 const MAX_BACKUP_MEGABYTES = 50;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE;
 
 /** Call before reading a file, since reading loads all of it into memory. */
 export function assertBackupSize(byteCount: number): void {

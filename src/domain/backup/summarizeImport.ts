@@ -1,5 +1,5 @@
 import type {MonthKey} from '../month/month';
-import {normalizeText} from '../text/normalizeText';
+import {NameSet} from '../text/NameSet';
 import type {UserData} from '../userData/userData';
 
 export interface DataSummary {
@@ -23,14 +23,12 @@ export function summarizeImport(
   current: UserData,
   backup: UserData,
 ): ImportSummary {
-  const backupMerchantNames = new Set(
-    backup.merchants.map(({name}) => normalizeText(name)),
-  );
+  const backupMerchantNames = new NameSet(backup.merchants);
   return {
     current: hasRecords(current) ? summarizeData(current) : null,
     backup: summarizeData(backup),
     lostMerchantCount: current.merchants.filter(
-      ({name}) => !backupMerchantNames.has(normalizeText(name)),
+      ({name}) => !backupMerchantNames.has(name),
     ).length,
   };
 }

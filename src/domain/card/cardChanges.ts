@@ -5,7 +5,7 @@ import type {Change, ChangeContext, UserData} from '../userData/userData';
 import {ValidationError} from '../userData/ValidationError';
 import {type Card, type CardDraft, cardDraftSchema, cardSchema} from './card';
 
-export function sortCards(cards: Card[]): Card[] {
+export function sortCards(cards: readonly Card[]): Card[] {
   return [...cards].sort((first, second) => first.sortIndex - second.sortIndex);
 }
 

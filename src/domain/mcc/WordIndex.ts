@@ -1,3 +1,4 @@
+import {appendToGroup} from '../collections/appendToGroup';
 import {stemWord} from '../text/stemWord';
 
 /** A whole word, in any inflection, scores this multiple of a word prefix. */
@@ -37,7 +38,7 @@ export class WordIndex {
   scoreDocuments(queryWord: string): Uint16Array {
     const queryStem = stemWord(queryWord);
     const scores = new Uint16Array(this.documentCount);
-    this.listWordsWithSameInitial(queryWord).forEach(candidate => {
+    this.indexedWordsByInitial.get(queryWord.charAt(0))?.forEach(candidate => {
       candidate.stem ??= stemWord(candidate.word);
       if (candidate.stem === queryStem) {
         raiseScores(scores, candidate, WHOLE_WORD_FACTOR);
@@ -50,15 +51,9 @@ export class WordIndex {
 
   private insertWord(word: string): IndexedWord {
     const indexedWord = {word, stem: null, postings: []};
-    const siblings = this.listWordsWithSameInitial(word);
-    siblings.push(indexedWord);
-    this.indexedWordsByInitial.set(word.charAt(0), siblings);
+    appendToGroup(this.indexedWordsByInitial, word.charAt(0), indexedWord);
     this.indexedWordByText.set(word, indexedWord);
     return indexedWord;
-  }
-
-  private listWordsWithSameInitial(word: string): IndexedWord[] {
-    return this.indexedWordsByInitial.get(word.charAt(0)) ?? [];
   }
 }
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-const MCC_CODE_LENGTH = 4;
+export const MCC_CODE_LENGTH = 4;
 
 export const mccCodeSchema = z.string().regex(/^\d{4}$/);
 

@@ -1,4 +1,5 @@
 import {getCategoryTerms} from '../category/names/categoryTerms';
+import {appendToGroup} from '../collections/appendToGroup';
 import {splitIntoWords} from '../text/normalizeText';
 import {listMccEntries, type MccEntry} from './mccEntries';
 import {WordIndex} from './WordIndex';
@@ -68,9 +69,7 @@ function groupEntryIndexesByCategoryKey(
   const groups = new Map<string, number[]>();
   entries.forEach((entry, entryIndex) => {
     for (const key of [entry.categoryKey, ...entry.secondaryCategoryKeys]) {
-      const group = groups.get(key) ?? [];
-      group.push(entryIndex);
-      groups.set(key, group);
+      appendToGroup(groups, key, entryIndex);
     }
   });
   return groups;

@@ -1,4 +1,4 @@
-import {normalizeText} from '../text/normalizeText';
+import {NameSet} from '../text/NameSet';
 import {MAX_MERCHANT_COUNT} from '../userData/limits';
 import {getRecord, replaceRecords, validateRecord} from '../userData/records';
 import type {Change, ChangeContext, UserData} from '../userData/userData';
@@ -41,11 +41,10 @@ export function deleteMerchant(data: UserData, id: string): UserData {
 }
 
 function assertUniqueName(merchants: Merchant[], merchant: Merchant): void {
-  const name = normalizeText(merchant.name);
-  const isTaken = merchants.some(
-    other => other.id !== merchant.id && normalizeText(other.name) === name,
+  const otherNames = new NameSet(
+    merchants.filter(({id}) => id !== merchant.id),
   );
-  if (isTaken) {
+  if (otherNames.has(merchant.name)) {
     throw new ValidationError('duplicateName');
   }
 }

@@ -53,6 +53,20 @@ export function listCandidateEntries(
   return [...new Set(entries)];
 }
 
+export function convertSavedMerchant(
+  savedMerchant: Merchant,
+  inheritedSpellings: readonly string[] = [],
+): KnownMerchant {
+  const {name, mccCode, categoryKey} = savedMerchant;
+  return {
+    name: {en: name, ru: name},
+    spellings: [name, ...inheritedSpellings],
+    mccCode,
+    categoryKey,
+    savedMerchant,
+  };
+}
+
 function buildIndex(savedMerchants: readonly Merchant[]): EntriesByPrefix {
   const index: EntriesByPrefix = new Map();
   for (const entry of listKnownMerchants(savedMerchants).map(createEntry)) {
@@ -85,20 +99,16 @@ function listKnownMerchants(
   const bundledMerchants = new Set(BUNDLED_MERCHANTS);
   const merchants: KnownMerchant[] = [];
   for (const savedMerchant of savedMerchants) {
-    const {name, mccCode, categoryKey} = savedMerchant;
-    const spellings = [name];
-    const overriddenMerchant = findBundledMerchant(name);
+    const overriddenMerchant = findBundledMerchant(savedMerchant.name);
     if (overriddenMerchant) {
       bundledMerchants.delete(overriddenMerchant);
-      spellings.push(...listSpellings(overriddenMerchant));
     }
-    merchants.push({
-      name: {en: name, ru: name},
-      spellings,
-      mccCode,
-      categoryKey,
-      savedMerchant,
-    });
+    merchants.push(
+      convertSavedMerchant(
+        savedMerchant,
+        overriddenMerchant && listSpellings(overriddenMerchant),
+      ),
+    );
   }
   for (const merchant of bundledMerchants) {
     merchants.push({

@@ -6,6 +6,8 @@ export const monthKeySchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 /** A local calendar month as "YYYY-MM". Keys sort and compare as strings. */
 export type MonthKey = z.infer<typeof monthKeySchema>;
 
+const MONTH_KEY_FORMAT = 'YYYY-MM';
+
 const PAST_MONTH_COUNT = 24;
 export const FUTURE_MONTH_COUNT = 12;
 
@@ -13,7 +15,7 @@ export const FUTURE_MONTH_COUNT = 12;
 const monthSumCache = new Map<string, MonthKey>();
 
 export function getMonthKey(date: Date): MonthKey {
-  return dayjs(date).format('YYYY-MM');
+  return dayjs(date).format(MONTH_KEY_FORMAT);
 }
 
 /** Returns the local calendar day as "YYYY-MM-DD". */
@@ -25,7 +27,7 @@ export function addMonths(month: MonthKey, monthCount: number): MonthKey {
   const cacheKey = `${month} ${monthCount}`;
   const sum =
     monthSumCache.get(cacheKey) ??
-    dayjs(month).add(monthCount, 'month').format('YYYY-MM');
+    dayjs(month).add(monthCount, 'month').format(MONTH_KEY_FORMAT);
   monthSumCache.set(cacheKey, sum);
   return sum;
 }

@@ -1,4 +1,5 @@
 import type {Merchant} from '../merchant/merchant';
+import {convertSavedMerchant} from '../merchant/merchantIndex';
 import {sortByName} from '../text/sortByName';
 import {createMerchantKind, type PurchaseKind} from './purchaseKind';
 
@@ -6,14 +7,7 @@ import {createMerchantKind, type PurchaseKind} from './purchaseKind';
 export function listSavedMerchantKinds(
   merchants: readonly Merchant[],
 ): PurchaseKind[] {
-  return sortByName(merchants, ({name}) => name).map(savedMerchant => {
-    const {name, mccCode, categoryKey} = savedMerchant;
-    return createMerchantKind({
-      name: {en: name, ru: name},
-      spellings: [name],
-      mccCode,
-      categoryKey,
-      savedMerchant,
-    });
-  });
+  return sortByName(merchants, ({name}) => name).map(savedMerchant =>
+    createMerchantKind(convertSavedMerchant(savedMerchant)),
+  );
 }

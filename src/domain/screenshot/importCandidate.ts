@@ -1,3 +1,5 @@
+import {isPortalLimitedName} from '../category/names/isPortalLimitedName';
+
 /** A row read from a screenshot, before the user has reviewed it. */
 export interface ImportCandidate {
   /** 1 to 40 characters, as the bank wrote them. */
@@ -10,4 +12,9 @@ export interface ImportCandidate {
   condition: 'upTo' | 'portal' | null;
   /** Whether `percent` was rounded down from more decimal places. */
   isRounded: boolean;
+}
+
+/** Returns the condition that `name` alone implies. */
+export function getNameCondition(name: string): ImportCandidate['condition'] {
+  return isPortalLimitedName(name) ? 'portal' : null;
 }

@@ -1,3 +1,4 @@
+import {NameSet} from '../text/NameSet';
 import {normalizeText} from '../text/normalizeText';
 import type {ImportCandidate} from './importCandidate';
 
@@ -9,18 +10,15 @@ export function mergeImportCandidates(
   candidateLists: readonly (readonly ImportCandidate[])[],
 ): ImportCandidate[] {
   const candidates = candidateLists.flat();
-  const namesWithPercent = new Set(
-    candidates
-      .filter(candidate => candidate.percent !== null)
-      .map(candidate => normalizeText(candidate.name)),
+  const namesWithPercent = new NameSet(
+    candidates.filter(candidate => candidate.percent !== null),
   );
   const candidateByKey = new Map<string, ImportCandidate>();
   for (const candidate of candidates) {
-    const name = normalizeText(candidate.name);
-    if (candidate.percent === null && namesWithPercent.has(name)) {
+    if (candidate.percent === null && namesWithPercent.has(candidate.name)) {
       continue;
     }
-    const key = `${candidate.percent} ${name}`;
+    const key = getMergeKey(candidate);
     const first = candidateByKey.get(key) ?? candidate;
     candidateByKey.set(key, {
       ...first,
@@ -29,4 +27,12 @@ export function mergeImportCandidates(
     });
   }
   return [...candidateByKey.values()];
+}
+
+/** Rows with equal keys are the same row. */
+export function getMergeKey({
+  name,
+  percent,
+}: Pick<ImportCandidate, 'name' | 'percent'>): string {
+  return `${percent} ${normalizeText(name)}`;
 }

@@ -1,6 +1,6 @@
-import {isPortalLimitedName} from '../category/names/isPortalLimitedName';
+import {capitalizeText} from '../text/capitalizeText';
 import {MAX_NAME_LENGTH} from '../userData/limits';
-import type {ImportCandidate} from './importCandidate';
+import {getNameCondition, type ImportCandidate} from './importCandidate';
 import {mergeImportCandidates} from './mergeImportCandidates';
 import {applyListRates} from './text/applyListRates';
 import {cleanName} from './text/cleanName';
@@ -53,13 +53,12 @@ function convertOffer(offer: ParsedOffer): ImportCandidate[] {
   if (!/\p{L}/u.test(name)) {
     return [];
   }
-  const portalCondition = isPortalLimitedName(name) ? 'portal' : null;
   return [
     {
       name: formatName(name),
       percent: rate.percent,
       selected: isSelectable(offer),
-      condition: rate.isUpperLimit ? 'upTo' : portalCondition,
+      condition: rate.isUpperLimit ? 'upTo' : getNameCondition(name),
       isRounded: rate.isRounded,
     },
   ];
@@ -75,7 +74,7 @@ function convertOtherText(text: string): ImportCandidate[] {
       name: formatName(name),
       percent: null,
       selected: false,
-      condition: isPortalLimitedName(name) ? 'portal' : null,
+      condition: getNameCondition(name),
       isRounded: false,
     },
   ];
@@ -83,9 +82,7 @@ function convertOtherText(text: string): ImportCandidate[] {
 
 /** Capitalises a name taken from inside a sentence, and truncates it at a whole character. */
 function formatName(name: string): string {
-  const capitalizedName = startsInLowerCase(name)
-    ? name.charAt(0).toUpperCase() + name.slice(1)
-    : name;
+  const capitalizedName = startsInLowerCase(name) ? capitalizeText(name) : name;
   return capitalizedName
     .slice(0, MAX_NAME_LENGTH)
     .replace(/[\ud800-\udbff]$/, '')

@@ -12,8 +12,10 @@ export const MAX_CATEGORY_NOTE_LENGTH = 80;
 export const MIN_PERCENT = 0.1;
 export const MAX_PERCENT = 100;
 
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
 export const MAX_STORED_MEGABYTES = 20;
-const MAX_STORED_BYTES = MAX_STORED_MEGABYTES * 1024 * 1024;
+const MAX_STORED_BYTES = MAX_STORED_MEGABYTES * BYTES_PER_MEGABYTE;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 /** Returns whether the collections' JSON `texts` are too large to store, as UTF-8. */

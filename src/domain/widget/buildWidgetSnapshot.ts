@@ -1,4 +1,5 @@
 import type {Card} from '../card/card';
+import {sortCards} from '../card/cardChanges';
 import type {CashbackCategory} from '../category/category';
 import {memoizeLastCall} from '../collections/memoizeLastCall';
 import type {Merchant} from '../merchant/merchant';
@@ -86,9 +87,10 @@ function listWidgetCards(
   {formatPercent}: WidgetLocalization,
 ): WidgetCard[] {
   const widgetCardById = new Map<string, WidgetCard>(
-    [...cards]
-      .sort((first, second) => first.sortIndex - second.sortIndex)
-      .map(({id, name, color}) => [id, {name, color, categories: []}]),
+    sortCards(cards).map(({id, name, color}) => [
+      id,
+      {name, color, categories: []},
+    ]),
   );
   const activeCategories = categories
     .filter(({status}) => status === 'active')

@@ -7,9 +7,10 @@ import {mergeReadings} from '@domain/screenshot/recognition/mergeReadings';
 import {planPagePasses} from '@domain/screenshot/recognition/planPagePasses';
 import {planRetryPasses} from '@domain/screenshot/recognition/planRetryPasses';
 import type {RecognitionPass} from '@domain/screenshot/recognition/recognitionPass';
+import {BYTES_PER_MEGABYTE} from '@domain/userData/limits';
 import type {WordRecognizer} from './WordRecognizer';
 
-const MAX_IMAGE_BYTE_COUNT = 20 * 1024 * 1024;
+const MAX_IMAGE_BYTES = 20 * BYTES_PER_MEGABYTE;
 
 /**
  * Resolves the best reading of each word of an image. Passes run one at a time,
@@ -21,9 +22,9 @@ export async function recognizeImageWords(
   signal?: AbortSignal,
 ): Promise<Word[]> {
   const image = await recognizer.getImageInfo(uri);
-  if (image.byteCount > MAX_IMAGE_BYTE_COUNT) {
+  if (image.byteCount > MAX_IMAGE_BYTES) {
     throw new Error(
-      `Image size of ${image.byteCount} bytes exceeds ${MAX_IMAGE_BYTE_COUNT}.`,
+      `Image size of ${image.byteCount} bytes exceeds ${MAX_IMAGE_BYTES}.`,
     );
   }
 

@@ -1,30 +1,28 @@
-import {normalizeText} from '../../text/normalizeText';
+import {NameSet} from '../../text/NameSet';
 import {MAX_CATEGORY_COUNT_PER_CARD_MONTH} from '../../userData/limits';
 import {ValidationError} from '../../userData/ValidationError';
 import type {CashbackCategory} from '../category';
 
 /** Enforces unique names and the category limit, for each card and month. */
 export class CategoryNameIndex {
-  private readonly namesByCardMonth = new Map<string, Set<string>>();
+  private readonly namesByCardMonth = new Map<string, NameSet>();
 
   /** `categories` need cover only the cards and months that will be added to. */
   constructor(categories: CashbackCategory[]) {
     for (const category of categories) {
-      this.getNames(category).add(normalizeText(category.name));
+      this.getNames(category).tryAdd(category.name);
     }
   }
 
   /** Returns false when the name is taken. Throws `categoryLimit` when the month is full. */
   tryAdd(category: CashbackCategory): boolean {
     const names = this.getNames(category);
-    const name = normalizeText(category.name);
-    if (names.has(name)) {
+    if (!names.tryAdd(category.name)) {
       return false;
     }
-    if (names.size >= MAX_CATEGORY_COUNT_PER_CARD_MONTH) {
+    if (names.size > MAX_CATEGORY_COUNT_PER_CARD_MONTH) {
       throw new ValidationError('categoryLimit');
     }
-    names.add(name);
     return true;
   }
 
@@ -35,9 +33,9 @@ export class CategoryNameIndex {
     }
   }
 
-  private getNames({cardId, month}: CashbackCategory): Set<string> {
+  private getNames({cardId, month}: CashbackCategory): NameSet {
     const key = `${month} ${cardId}`;
-    const names = this.namesByCardMonth.get(key) ?? new Set();
+    const names = this.namesByCardMonth.get(key) ?? new NameSet();
     this.namesByCardMonth.set(key, names);
     return names;
   }

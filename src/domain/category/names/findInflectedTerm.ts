@@ -1,4 +1,5 @@
 import categoryWords from '../../../data/categoryWords.json';
+import {appendToGroup} from '../../collections/appendToGroup';
 import {stemWord} from '../../text/stemWord';
 import {
   type CategoryTerm,
@@ -76,9 +77,7 @@ function indexTermsBySignature(): Map<string, StemmedTerm[]> {
   const index = new Map<string, StemmedTerm[]>();
   for (const term of getCategoryTerms()) {
     const {signature, genericGroups} = stemPhrase(term.words);
-    const candidates = index.get(signature) ?? [];
-    candidates.push({term, genericGroups});
-    index.set(signature, candidates);
+    appendToGroup(index, signature, {term, genericGroups});
   }
   for (const candidates of index.values()) {
     candidates.sort((a, b) => b.genericGroups.length - a.genericGroups.length);

@@ -1,4 +1,5 @@
 import {capitalizeText} from '../../text/capitalizeText';
+import {hasWordPrefix} from '../../text/hasWordPrefix';
 import type {Language} from '../../text/language';
 import {splitIntoWords} from '../../text/normalizeText';
 import {suggestCategoryIcon} from '../categoryIcons';
@@ -56,11 +57,8 @@ function findTermsByPrefix(prefix: string): CategoryTerm[] {
   if (prefix === '') {
     return [];
   }
-  const laterWordPrefix = ` ${prefix}`;
   return getCategoryTerms()
-    .filter(
-      ({text}) => text.startsWith(prefix) || text.includes(laterWordPrefix),
-    )
+    .filter(({text}) => hasWordPrefix(text, prefix))
     .sort(
       (a, b) =>
         Number(a.isKeyword) - Number(b.isKeyword) ||

@@ -2,6 +2,7 @@ import type {Card} from '../../card/card';
 import type {CashbackCategory} from '../../category/category';
 import type {CategoryTerm} from '../../category/names/categoryTerms';
 import {ALL_PURCHASES_KEY} from '../../category/standardCategories';
+import {appendToGroup} from '../../collections/appendToGroup';
 import {memoizeLastCall} from '../../collections/memoizeLastCall';
 import {countMccChips} from '../../mcc/mccList';
 import type {Merchant} from '../../merchant/merchant';
@@ -117,19 +118,9 @@ function addEntry(index: CategoryIndex, entry: IndexEntry): void {
   if (entry.hasCodes) {
     index.entriesWithCodes.push(entry);
   }
-  name.kinds.forEach(({id}) => appendEntry(index.entriesByKindId, id, entry));
+  name.kinds.forEach(({id}) => appendToGroup(index.entriesByKindId, id, entry));
   name.partlyCoveredIds.forEach(id =>
-    appendEntry(index.entriesByPartlyCoveredId, id, entry),
+    appendToGroup(index.entriesByPartlyCoveredId, id, entry),
   );
-  name.words.forEach(word => appendEntry(index.entriesByWord, word, entry));
-}
-
-function appendEntry(
-  entriesByKey: Map<string, IndexEntry[]>,
-  key: string,
-  entry: IndexEntry,
-): void {
-  const entries = entriesByKey.get(key) ?? [];
-  entries.push(entry);
-  entriesByKey.set(key, entries);
+  name.words.forEach(word => appendToGroup(index.entriesByWord, word, entry));
 }

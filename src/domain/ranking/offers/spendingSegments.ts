@@ -42,10 +42,8 @@ const {resolveName} = createNameResolver([]);
 
 /** Returns the spending on which `offer` pays. */
 export function listOfferSegments({name, status}: Offer): SpendingSegment[] {
-  const {kinds} = resolveName(name);
-  const segments = kinds.some(({id}) => id === ALL_PURCHASES_KEY)
-    ? listAllSegments()
-    : kinds.map(createSegment);
+  const {kinds, isBaseRate} = resolveName(name);
+  const segments = isBaseRate ? listAllSegments() : kinds.map(createSegment);
   const isConditional = status
     ? status === 'conditional'
     : isPortalLimitedName(name);

@@ -3,10 +3,10 @@ import {
   getCategoryTerms,
 } from '../../category/names/categoryTerms';
 import {memoizeByKey} from '../../collections/memoizeByKey';
+import {hasWordPrefix} from '../../text/hasWordPrefix';
 import type {Language} from '../../text/language';
 import {getSearchText} from '../indexing/resolveName';
 import type {PurchaseKind} from '../purchaseKind';
-import {hasWordPrefix} from './searchTerms';
 
 /** Shortest first. */
 const listTermsByKey = memoizeByKey(key =>

@@ -1,6 +1,7 @@
 import type {CategoryTerm} from '../../category/names/categoryTerms';
 import {findInflectedTerm} from '../../category/names/findInflectedTerm';
 import {searchMerchants} from '../../merchant/searchMerchants';
+import {hasWordPrefix} from '../../text/hasWordPrefix';
 import {LANGUAGES} from '../../text/language';
 import {
   type CategoryIndex,
@@ -15,11 +16,7 @@ import {
   removeDuplicateKinds,
   type Target,
 } from '../purchaseKind';
-import {
-  hasWordPrefix,
-  searchTermsByPrefix,
-  searchTermsBySubstring,
-} from './searchTerms';
+import {searchTermsByPrefix, searchTermsBySubstring} from './searchTerms';
 
 /** Resolves search text that equals no term, merchant or category name. */
 export function resolvePartialText(

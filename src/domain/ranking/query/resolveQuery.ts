@@ -1,4 +1,5 @@
 import {findExactTerm} from '../../category/names/categoryTerms';
+import {MCC_CODE_LENGTH} from '../../mcc/mccCode';
 import {findMerchant} from '../../merchant/searchMerchants';
 import {splitIntoWords} from '../../text/normalizeText';
 import {type CategoryIndex, createTermKinds} from '../indexing/categoryIndex';
@@ -11,7 +12,6 @@ const MAX_QUERY_LENGTH = 100;
 
 /** Digits, optionally labelled as on a statement: "MCC 5411", "МСС-код: 5411". */
 const CODE_QUERY = /^(?:mcc|мсс)? ?(?:code|код)? ?(\d[\d ]*)$/;
-const MCC_DIGIT_COUNT = 4;
 
 /** Returns null when there is nothing to rank: no words, or an incomplete code. */
 export function resolveQuery(
@@ -20,7 +20,7 @@ export function resolveQuery(
 ): Target | null {
   const searchText = getSearchText(query.trim().slice(0, MAX_QUERY_LENGTH));
   const digits = CODE_QUERY.exec(searchText)?.[1]?.replaceAll(' ', '');
-  if (digits?.length === MCC_DIGIT_COUNT) {
+  if (digits?.length === MCC_CODE_LENGTH) {
     return {kinds: [createCodeKind(digits)]};
   }
   const target = resolveExactText(index, searchText);

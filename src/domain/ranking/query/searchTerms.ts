@@ -4,6 +4,7 @@ import {
 } from '../../category/names/categoryTerms';
 import {findInflectedTerm} from '../../category/names/findInflectedTerm';
 import {memoizeByKey} from '../../collections/memoizeByKey';
+import {hasWordPrefix} from '../../text/hasWordPrefix';
 
 /**
  * Returns the words of all terms that start with a letter. A word that is
@@ -35,11 +36,4 @@ export function searchTermsByPrefix(searchText: string): CategoryTerm[] {
 
 export function searchTermsBySubstring(searchText: string): CategoryTerm[] {
   return getCategoryTerms().filter(({text}) => text.includes(searchText));
-}
-
-export function hasWordPrefix(text: string, prefix: string): boolean {
-  return (
-    text.includes(prefix) &&
-    (text.startsWith(prefix) || text.includes(` ${prefix}`))
-  );
 }

@@ -1,7 +1,6 @@
 import type {MonthKey} from '../../month/month';
-import {normalizeText} from '../../text/normalizeText';
 import type {ImportCandidate} from '../importCandidate';
-import {mergeImportCandidates} from '../mergeImportCandidates';
+import {getMergeKey, mergeImportCandidates} from '../mergeImportCandidates';
 import {
   parseScreenshotHeading,
   type ScreenshotHeading,
@@ -88,11 +87,4 @@ function listMergeKeys(row: ReviewRow): string[] {
   return [row.candidate, ...(result.isValid ? [result.draft] : [])].map(
     getMergeKey,
   );
-}
-
-function getMergeKey({
-  name,
-  percent,
-}: Pick<ImportCandidate, 'name' | 'percent'>): string {
-  return `${percent} ${normalizeText(name)}`;
 }

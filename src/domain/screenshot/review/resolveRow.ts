@@ -2,10 +2,9 @@ import type {CashbackCategory, CategoryStatus} from '../../category/category';
 import {suggestCategoryIcon} from '../../category/categoryIcons';
 import type {ImportedRow} from '../../category/changes/importCategories';
 import {indexLatestCategoriesByName} from '../../category/indexLatestCategoriesByName';
-import {isPortalLimitedName} from '../../category/names/isPortalLimitedName';
 import {normalizeText} from '../../text/normalizeText';
 import {MAX_NAME_LENGTH} from '../../userData/limits';
-import type {ImportCandidate} from '../importCandidate';
+import {getNameCondition, type ImportCandidate} from '../importCandidate';
 import type {ImportTarget} from './review';
 import {
   getRowName,
@@ -86,7 +85,7 @@ function findCondition(
   if (candidate.condition === 'upTo' || name === candidate.name) {
     return candidate.condition;
   }
-  return isPortalLimitedName(name) ? 'portal' : null;
+  return getNameCondition(name);
 }
 
 /** A repeated import keeps the status that the user has given the same rate. */

@@ -1,5 +1,8 @@
 import {getCategoryTerms} from '../../category/names/categoryTerms';
-import {BUNDLED_MERCHANTS} from '../../merchant/bundledMerchants';
+import {
+  BUNDLED_MERCHANTS,
+  listSpellings,
+} from '../../merchant/bundledMerchants';
 import {splitIntoWords} from '../../text/normalizeText';
 
 interface NameIndex {
@@ -27,9 +30,7 @@ function getNameIndex(): NameIndex {
 function buildNameIndex(): NameIndex {
   const wordLists = [
     ...getCategoryTerms().map(term => term.words),
-    ...BUNDLED_MERCHANTS.flatMap(({name, spellings}) =>
-      [name.en, name.ru, ...spellings].map(splitIntoWords),
-    ),
+    ...BUNDLED_MERCHANTS.flatMap(listSpellings).map(splitIntoWords),
   ];
   return {
     names: new Set(wordLists.map(words => words.join(' '))),
