@@ -17,7 +17,7 @@ describe('suggestCategoryIcon', () => {
     expect(suggestCategoryIcon('Такси и каршеринг')).toBe('taxi');
   });
 
-  it("returns the icon of a bundled shop's category", () => {
+  it("returns the icon of a bundled merchant's category", () => {
     expect(suggestCategoryIcon('Пятёрочка')).toBe('cart');
   });
 

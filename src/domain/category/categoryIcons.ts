@@ -25,7 +25,7 @@ export const CATEGORY_ICONS: readonly string[] = [
   ...ADDITIONAL_ICONS,
 ];
 
-/** Returns the icon of the first standard category that `name` covers, or of its shop's. */
+/** Returns the icon of the first standard category that `name` covers, or of its merchant's. */
 export function suggestCategoryIcon(name: string): string {
   const [key = findBundledMerchant(name)?.categoryKey ?? ''] =
     resolveCategoryKeys(name);

@@ -122,7 +122,7 @@ describe('resolveCategoryKeys', () => {
     'Маркетплейс ОСАГО',
     'Самокат',
     'Burger & Lobster',
-  ])('resolves the shop "%s" to nothing', name => {
+  ])('resolves the merchant "%s" to nothing', name => {
     expect(resolveCategoryKeys(name)).toEqual([]);
   });
 
@@ -132,7 +132,7 @@ describe('resolveCategoryKeys', () => {
     'Gas and groceries at Hy-Vee',
     'Groceries (Walmart)',
     'Groceries via Instacart',
-  ])('resolves "%s", which is limited to a shop, to nothing', name => {
+  ])('resolves "%s", which is limited to a merchant, to nothing', name => {
     expect(resolveCategoryKeys(name)).toEqual([]);
   });
 
@@ -142,7 +142,7 @@ describe('resolveCategoryKeys', () => {
     ]);
   });
 
-  it('keeps a category that is listed beside a shop', () => {
+  it('keeps a category that is listed beside a merchant', () => {
     expect(resolveCategoryKeys('Gas stations and Target')).toEqual(['fuel']);
   });
 

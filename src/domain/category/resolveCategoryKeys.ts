@@ -2,7 +2,7 @@ import {parseCategoryName} from './names/parseCategoryName';
 
 /**
  * Returns the key of every standard category that `name` covers, in the order
- * named. A shop's name gives none, and so does a category limited to one shop.
+ * named. A merchant's name gives none, and so does a category limited to one merchant.
  */
 export function resolveCategoryKeys(name: string): readonly string[] {
   return parseCategoryName(name).keys;

@@ -34,7 +34,9 @@ describe('STANDARD_CATEGORIES', () => {
   it('is ordered from everyday to rare', () => {
     const weights = KEYS.map(getSpendingWeight);
 
-    expect(weights).toEqual([...weights].sort((a, b) => b - a));
+    expect(weights).toEqual(
+      [...weights].sort((first, second) => second - first),
+    );
   });
 });
 

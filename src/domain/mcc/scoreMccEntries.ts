@@ -15,9 +15,9 @@ const WEIGHTS = {
 interface SearchIndex {
   /** Its documents are the elements of `listMccEntries()`. */
   entryWords: WordIndex;
-  /** Its documents are the elements of `entryIndexesByCategory`. */
+  /** Its documents are the elements of `entryIndicesByCategory`. */
   categoryWords: WordIndex;
-  entryIndexesByCategory: number[][];
+  entryIndicesByCategory: number[][];
 }
 
 let searchIndex: SearchIndex | undefined;
@@ -29,7 +29,7 @@ let searchIndex: SearchIndex | undefined;
  */
 export function scoreMccEntries(queryWord: string): Uint16Array {
   searchIndex ??= buildSearchIndex();
-  const {entryWords, categoryWords, entryIndexesByCategory} = searchIndex;
+  const {entryWords, categoryWords, entryIndicesByCategory} = searchIndex;
   const textScores = entryWords.scoreDocuments(queryWord);
   // Nearly every category has a term that starts with any one letter.
   if (queryWord.length === 1) {
@@ -38,12 +38,12 @@ export function scoreMccEntries(queryWord: string): Uint16Array {
 
   const categoryScores = categoryWords.scoreDocuments(queryWord);
   const scores = textScores.slice();
-  entryIndexesByCategory.forEach((entryIndexes, categoryIndex) => {
+  entryIndicesByCategory.forEach((entryIndices, categoryIndex) => {
     const categoryScore = categoryScores[categoryIndex];
     if (!categoryScore) {
       return;
     }
-    entryIndexes.forEach(entryIndex => {
+    entryIndices.forEach(entryIndex => {
       const score = (textScores[entryIndex] ?? 0) + categoryScore;
       if (score > (scores[entryIndex] ?? 0)) {
         scores[entryIndex] = score;
@@ -55,15 +55,15 @@ export function scoreMccEntries(queryWord: string): Uint16Array {
 
 function buildSearchIndex(): SearchIndex {
   const entries = listMccEntries();
-  const entryIndexesByKey = groupEntryIndexesByCategoryKey(entries);
+  const entryIndicesByKey = groupEntryIndicesByCategoryKey(entries);
   return {
     entryWords: indexEntryWords(entries),
-    categoryWords: indexCategoryWords([...entryIndexesByKey.keys()]),
-    entryIndexesByCategory: [...entryIndexesByKey.values()],
+    categoryWords: indexCategoryWords([...entryIndicesByKey.keys()]),
+    entryIndicesByCategory: [...entryIndicesByKey.values()],
   };
 }
 
-function groupEntryIndexesByCategoryKey(
+function groupEntryIndicesByCategoryKey(
   entries: readonly MccEntry[],
 ): Map<string, number[]> {
   const groups = new Map<string, number[]>();

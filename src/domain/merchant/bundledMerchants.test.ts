@@ -7,7 +7,7 @@ import {
 } from './bundledMerchants';
 
 describe('BUNDLED_MERCHANTS', () => {
-  it('has at least 200 shops', () => {
+  it('has at least 200 merchants', () => {
     expect(BUNDLED_MERCHANTS.length).toBeGreaterThanOrEqual(200);
   });
 
@@ -19,7 +19,7 @@ describe('BUNDLED_MERCHANTS', () => {
     ).toEqual([]);
   });
 
-  it('has no spelling that two shops share', () => {
+  it('has no spelling that two merchants share', () => {
     const sharedSpellings = BUNDLED_MERCHANTS.flatMap(merchant =>
       listSpellings(merchant).filter(
         spelling => findBundledMerchant(spelling) !== merchant,

@@ -28,7 +28,7 @@ export function listSpellings({name, spellings}: BundledMerchant): string[] {
   return [...new Set([name.en, name.ru, ...spellings])];
 }
 
-/** Returns the bundled shop of which `text` is a spelling. */
+/** Returns the bundled merchant of which `text` is a spelling. */
 export function findBundledMerchant(text: string): BundledMerchant | undefined {
   const index = (merchantByKey ??= indexMerchantsByKey());
   return getSpellingKeys(text)
@@ -44,7 +44,7 @@ export function isVerbatimSpelling(text: string): boolean {
   return verbatimSpellings.has(text.trim());
 }
 
-/** Whether `run` spells a bundled shop, in any inflection. */
+/** Whether `run` spells a bundled merchant, in any inflection. */
 export function isBundledMerchantRun(run: WordRun): boolean {
   const keys = (mentionKeys ??= new Set(
     BUNDLED_MERCHANTS.flatMap(listSpellings)
@@ -54,7 +54,7 @@ export function isBundledMerchantRun(run: WordRun): boolean {
   return run.keys.some(key => keys.has(key));
 }
 
-/** Whether a bundled shop occurs anywhere in the normalised `words`. */
+/** Whether a bundled merchant occurs anywhere in the normalised `words`. */
 export function hasBundledMerchant(words: readonly string[]): boolean {
   return listWordRuns(words).some(isBundledMerchantRun);
 }

@@ -14,7 +14,7 @@ export const merchantSchema = z.object({
   ...merchantDraftSchema.shape,
 });
 
-/** A shop that the user saved. */
+/** A merchant that the user saved. */
 export type Merchant = z.infer<typeof merchantSchema>;
 
 /** The fields of a merchant that the user edits. */

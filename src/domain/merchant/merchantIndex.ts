@@ -9,20 +9,20 @@ import {
 import type {Merchant} from './merchant';
 import {getSpellingKeys} from './merchantSpellings';
 
-/** A saved or bundled shop. */
+/** A saved or bundled merchant. */
 export interface KnownMerchant {
   name: Localized;
-  /** Every way to write the shop, `name` included. */
+  /** Every way to write the merchant, `name` included. */
   spellings: readonly string[];
   mccCode: string | null;
   categoryKey: string;
-  /** Null for a bundled shop, whose category is only typical. */
+  /** Null for a bundled merchant, whose category is only typical. */
   savedMerchant: Merchant | null;
 }
 
 export interface MerchantEntry {
   merchant: KnownMerchant;
-  /** The index among all entries: saved shops, then bundled ones. */
+  /** The index among all entries: saved merchants, then bundled ones. */
   sortIndex: number;
   keys: string[];
   /** Each spelling from its second word on, from its third, and so on. */
@@ -92,7 +92,7 @@ function addEntry(
   }
 }
 
-/** A saved shop replaces the bundled one that it spells, and takes its spellings. */
+/** A saved merchant replaces the bundled one that it spells, and takes its spellings. */
 function listKnownMerchants(
   savedMerchants: readonly Merchant[],
 ): KnownMerchant[] {

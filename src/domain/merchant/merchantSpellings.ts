@@ -5,7 +5,7 @@ import {stemRussianWord} from '../text/stemWord';
 
 const OPTIONAL_WORDS = new Set(['the', 'and', 'и']);
 
-/** A run of words that may spell a shop. `end` is exclusive. */
+/** A run of words that may spell a merchant. `end` is exclusive. */
 export interface WordRun {
   start: number;
   end: number;
@@ -13,7 +13,7 @@ export interface WordRun {
 }
 
 /**
- * Returns the forms in which a shop's name is compared: without spaces and
+ * Returns the forms in which a merchant's name is compared: without spaces and
  * punctuation, once without "the" and "and", and once with them.
  */
 export const getSpellingKeys = memoizeByKey((spelling): readonly string[] => {
@@ -26,7 +26,7 @@ export const getSpellingKeys = memoizeByKey((spelling): readonly string[] => {
     : [shortKey, fullKey];
 });
 
-/** Returns the keys that find a shop in running text, also inflected: "в Ленте". */
+/** Returns the keys that find a merchant in running text, also inflected: "в Ленте". */
 export function getMentionKeys(words: readonly string[]): string[] {
   const requiredWords = removeOptionalWords(words);
   return [requiredWords.join(''), requiredWords.map(stemRussianWord).join('')];

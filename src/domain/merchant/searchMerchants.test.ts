@@ -7,7 +7,7 @@ import {
 } from './searchMerchants';
 
 describe('findMerchant', () => {
-  it('returns a bundled shop with its typical category', () => {
+  it('returns a bundled merchant with its typical category', () => {
     expect(findMerchant('пятерочка', [])).toMatchObject({
       name: {en: 'Pyaterochka', ru: 'Пятёрочка'},
       categoryKey: 'groceries',
@@ -32,7 +32,7 @@ describe('findMerchant', () => {
     expect(findMerchant(query, [])).toBeUndefined();
   });
 
-  it('finds a saved shop by a spelling of the bundled one that it overrides', () => {
+  it('finds a saved merchant by a spelling of the bundled one that it overrides', () => {
     const savedMerchant = buildMerchant({name: 'Пятёрочка', mccCode: '5499'});
 
     expect(findMerchant('Pyaterochka', [savedMerchant])).toMatchObject({
@@ -41,7 +41,7 @@ describe('findMerchant', () => {
     });
   });
 
-  it("prefers a saved shop's own name to an inherited spelling", () => {
+  it("prefers a saved merchant's own name to an inherited spelling", () => {
     const merchants = [
       buildMerchant({name: 'Lenta'}),
       buildMerchant({name: 'Лента'}),
@@ -50,7 +50,7 @@ describe('findMerchant', () => {
     expect(findMerchant('лента', merchants)?.savedMerchant).toBe(merchants[1]);
   });
 
-  it('finds a saved shop whose name has no letters', () => {
+  it('finds a saved merchant whose name has no letters', () => {
     const merchants = [
       buildMerchant({name: '☕'}),
       buildMerchant({name: '🍕'}),
@@ -86,7 +86,7 @@ describe('searchMerchants', () => {
     ]);
   });
 
-  it('ranks a saved shop above a bundled one', () => {
+  it('ranks a saved merchant above a bundled one', () => {
     expect(
       searchNames('starb', [buildMerchant({name: 'Cafe Starboard'})]),
     ).toEqual(['Cafe Starboard', 'Starbucks']);
@@ -98,7 +98,7 @@ describe('searchMerchants', () => {
     ).toEqual(['Lidl', 'Lidlington Farm']);
   });
 
-  it('leaves out a bundled shop that a saved one overrides', () => {
+  it('leaves out a bundled merchant that a saved one overrides', () => {
     expect(searchNames('walm', [buildMerchant({name: 'Wal-Mart'})])).toEqual([
       'Wal-Mart',
     ]);
@@ -125,7 +125,7 @@ describe('isMerchantNamedBy', () => {
     expect(isNamedBy('Shell', 'Shellfish')).toBe(false);
   });
 
-  it("does not match part of another shop's name", () => {
+  it("does not match part of another merchant's name", () => {
     expect(isNamedBy('Uber', 'Uber Eats')).toBe(false);
   });
 
@@ -133,7 +133,7 @@ describe('isMerchantNamedBy', () => {
     expect(isNamedBy('Самокат', 'Такси и самокаты')).toBe(false);
   });
 
-  it('does not match a shop that the name excludes', () => {
+  it('does not match a merchant that the name excludes', () => {
     expect(isNamedBy('Walmart', 'Groceries (excluding Walmart)')).toBe(false);
   });
 });

@@ -19,7 +19,7 @@ const getSpellingMentionKeys = memoizeByKey(spelling =>
   getMentionKeys(splitIntoWords(spelling)),
 );
 
-/** A run inside a bundled shop's longer name is left out: "Uber Eats" is not Uber. */
+/** A run inside a bundled merchant's longer name is left out: "Uber Eats" is not Uber. */
 const getMentionedKeys = memoizeByKey(categoryName => {
   const runs = listWordRuns(
     splitIntoWords(removeExclusions(normalizeText(categoryName))),
@@ -32,7 +32,7 @@ const getMentionedKeys = memoizeByKey(categoryName => {
   );
 });
 
-/** Returns the shop of which `query` is a whole spelling. */
+/** Returns the merchant of which `query` is a whole spelling. */
 export function findMerchant(
   query: string,
   savedMerchants: readonly Merchant[],
@@ -40,9 +40,9 @@ export function findMerchant(
   const queryKeys = getSpellingKeys(query);
   const merchants = listCandidateEntries(queryKeys, savedMerchants)
     .filter(entry => isExactMatch(entry, queryKeys))
-    .sort((a, b) => a.sortIndex - b.sortIndex)
+    .sort((first, second) => first.sortIndex - second.sortIndex)
     .map(entry => entry.merchant);
-  // Two saved shops can share a spelling: "Lenta" and "Лента".
+  // Two saved merchants can share a spelling: "Lenta" and "Лента".
   return (
     merchants.find(
       ({name}) => normalizeText(name.en) === normalizeText(query),
@@ -51,8 +51,8 @@ export function findMerchant(
 }
 
 /**
- * Returns the shops with a word that starts with `query`: exact matches, then
- * saved shops, then bundled ones, each with first-word matches first.
+ * Returns the merchants with a word that starts with `query`: exact matches, then
+ * saved merchants, then bundled ones, each with first-word matches first.
  */
 export function searchMerchants(
   query: string,
@@ -76,11 +76,11 @@ export function searchMerchants(
       isFirstWord: entry.keys.some(hasQueryPrefix),
     }))
     .sort(
-      (a, b) =>
-        Number(b.isExact) - Number(a.isExact) ||
-        Number(b.isSaved) - Number(a.isSaved) ||
-        Number(b.isFirstWord) - Number(a.isFirstWord) ||
-        a.sortIndex - b.sortIndex,
+      (first, second) =>
+        Number(second.isExact) - Number(first.isExact) ||
+        Number(second.isSaved) - Number(first.isSaved) ||
+        Number(second.isFirstWord) - Number(first.isFirstWord) ||
+        first.sortIndex - second.sortIndex,
     )
     .map(match => match.merchant);
 }

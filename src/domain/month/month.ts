@@ -11,7 +11,7 @@ const MONTH_KEY_FORMAT = 'YYYY-MM';
 const PAST_MONTH_COUNT = 24;
 export const FUTURE_MONTH_COUNT = 12;
 
-/** Every save repeats about a hundred sums, which take dayjs half a frame without a JIT. */
+/** A save calls `addMonths` about 100 times, which takes dayjs half a frame without a JIT. */
 const monthSumCache = new Map<string, MonthKey>();
 
 export function getMonthKey(date: Date): MonthKey {

@@ -4,7 +4,7 @@ import {
   indexBestCategories,
   listOfferSegments,
   type Offer,
-  recordRate,
+  recordHighestRate,
   type SpendingSegment,
 } from './offers/spendingSegments';
 
@@ -46,7 +46,7 @@ export function suggestOffers<Candidate extends Offer>({
       break;
     }
     chosenOffers.push(best.offer);
-    recordRate(rateById, best.segments, best.offer);
+    recordHighestRate(rateById, best.segments, best.offer);
   }
   return chosenOffers;
 }

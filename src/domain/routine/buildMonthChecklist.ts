@@ -5,7 +5,7 @@ import {listCardsNeedingMonth, type RoutineData} from './listCardsNeedingMonth';
 
 export interface PendingCard {
   card: Card;
-  /** The latest earlier month with terms that do not already continue into the checklist's month. */
+  /** The latest earlier month with categories that do not already continue into the checklist's month. */
   sourceMonth: MonthKey;
   sourceCategories: CashbackCategory[];
 }

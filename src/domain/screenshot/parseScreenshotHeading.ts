@@ -47,7 +47,7 @@ export function parseScreenshotHeading(
     .filter(line => !line.includes('%') || TITLE_WORD.test(line))
     .flatMap(line => line.split(CELL_SEPARATOR))
     .map(normalizeText);
-  const monthTexts = texts.filter(namesOneMonth);
+  const monthTexts = texts.filter(hasSingleMonth);
   const monthText =
     monthTexts.find(text => TITLE_WORD.test(text)) ?? monthTexts[0] ?? '';
   const year = YEAR.exec(monthText)?.[0];
@@ -58,7 +58,7 @@ export function parseScreenshotHeading(
   };
 }
 
-function namesOneMonth(text: string): boolean {
+function hasSingleMonth(text: string): boolean {
   return (
     listMonthNumbers(text).length === 1 &&
     (!DATE.test(text) || WHOLE_MONTH.test(text))

@@ -16,7 +16,7 @@ function copyMarchToApril(categories, cardId) {
   return {result, copies: data.categories.slice(categories.length)};
 }
 
-it('copies the terms into a new record outside any series', () => {
+it('copies the fields into a new record outside any series', () => {
   const category = buildCategory({
     mccCodes: ['4511'],
     mccRanges: [{start: '3000', end: '3299'}],

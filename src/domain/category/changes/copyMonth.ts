@@ -17,7 +17,7 @@ export interface CopyMonthResult {
   skippedCount: number;
 }
 
-/** Returns the same terms for `month`, in which the cap has not been reached yet. */
+/** Returns a copy of `category` for `month`, in which the cap has not been reached yet. */
 export function copyCategoryToMonth(
   category: CashbackCategory,
   month: MonthKey,

@@ -55,8 +55,8 @@ export function importCategories(
       const category = createCategory(fields, latestByName.get(name), context);
       nameIndex.add(category);
       addedRows.push(category);
-    } else if (hasOtherTerms(existing, row)) {
-      updatedRows.push(updateTerms(existing, row));
+    } else if (hasChangedFields(existing, row)) {
+      updatedRows.push(applyImportedRow(existing, row));
     }
   }
 
@@ -96,7 +96,7 @@ function createCategory(
 }
 
 /** Whether importing `row` changes the existing `category`. */
-export function hasOtherTerms(
+export function hasChangedFields(
   category: CashbackCategory,
   row: ImportedRow,
 ): boolean {
@@ -107,7 +107,7 @@ export function hasOtherTerms(
   );
 }
 
-function updateTerms(
+function applyImportedRow(
   category: CashbackCategory,
   {percent, icon, status}: ImportedRow,
 ): CashbackCategory {

@@ -24,7 +24,7 @@ function updateFromMarch(categories, overrides, repeatThroughMonth) {
   return {rows, months: rows.map(row => row.month), result};
 }
 
-describe('terms', () => {
+describe('fields', () => {
   it.each([
     {name: 'Food'},
     {icon: 'basket'},
@@ -107,7 +107,7 @@ describe('length', () => {
     },
   );
 
-  it('a later month extends the series with the edited terms', () => {
+  it('a later month extends the series with the edited fields', () => {
     const {rows} = updateFromMarch(SERIES, {percent: 7}, '2027-06');
 
     expect(rows.at(-1)).toMatchObject({

@@ -100,7 +100,7 @@ describe('one month of a series', () => {
     ]);
   });
 
-  it('extends the series without spreading its own terms', () => {
+  it('extends the series without spreading its own fields', () => {
     expect(updateMarch(series, {percent: 7}, '2027-05')[3]).toMatchObject({
       month: '2027-05',
       percent: 5,

@@ -83,7 +83,7 @@ function updateSeries(
   const deletedRows = new Set(laterRows.filter(row => !keptRows.includes(row)));
   const remainingRows = data.categories.filter(row => !deletedRows.has(row));
   const patched = patchRows(replaceRow(remainingRows, category), keptRows, {
-    ...getEditedTerms(original, draft),
+    ...getEditedFields(original, draft),
     cardId: draft.cardId,
     seriesId,
   });
@@ -107,8 +107,8 @@ function isMoved(original: CashbackCategory, draft: CategoryDraft): boolean {
   return draft.month !== original.month || draft.cardId !== original.cardId;
 }
 
-/** Omits unedited terms, so that later months keep their own status, note or rate. */
-function getEditedTerms(
+/** Omits unedited fields, so that later months keep their own status, note or rate. */
+function getEditedFields(
   original: CashbackCategory,
   {name, icon, percent, status, note, mccCodes, mccRanges}: CategoryDraft,
 ): Partial<CategoryDraft> {

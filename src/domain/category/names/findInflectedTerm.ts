@@ -43,7 +43,7 @@ let termsBySignature: Map<string, StemmedTerm[]> | undefined;
 
 /**
  * Returns the most specific term that accounts for all of `words`, in any order
- * and inflection. One unknown word rules a term out, which is what keeps shop
+ * and inflection. One unknown word rules a term out, which is what keeps merchant
  * names such as "Детский мир" from resolving.
  */
 export function findInflectedTerm(
@@ -80,7 +80,10 @@ function indexTermsBySignature(): Map<string, StemmedTerm[]> {
     appendToGroup(index, signature, {term, genericGroups});
   }
   for (const candidates of index.values()) {
-    candidates.sort((a, b) => b.genericGroups.length - a.genericGroups.length);
+    candidates.sort(
+      (first, second) =>
+        second.genericGroups.length - first.genericGroups.length,
+    );
   }
   return index;
 }

@@ -55,7 +55,7 @@ describe('isPortalLimitedName', () => {
     'АШАН онлайн',
     'Яндекс Путешествия',
     'Gas at Costco',
-  ])('is false for the shop offer "%s"', name => {
+  ])('is false for the merchant offer "%s"', name => {
     expect(isPortalLimitedName(name)).toBe(false);
   });
 });

@@ -21,12 +21,12 @@ interface ParsedCategoryName {
   /** The categories that the name rules out: fuel in "Всё, кроме АЗС". */
   excludedKeys: readonly string[];
   isPortalLimited: boolean;
-  /** Whether `keys` is empty because a shop or unknown words limit them: "Такси в аэропорт". */
+  /** Whether `keys` is empty because a merchant or unknown words limit them: "Такси в аэропорт". */
   isQualified: boolean;
 }
 
-/** Bounds the work on a pasted query. A category's name has 40 characters. */
-const MAX_NAME_LENGTH = 200;
+/** Bounds the work on a pasted query. A category's name has at most 40 characters. */
+const MAX_PARSED_LENGTH = 200;
 
 const NO_CATEGORY: ParsedCategoryName = {
   keys: [],
@@ -36,14 +36,14 @@ const NO_CATEGORY: ParsedCategoryName = {
   isQualified: false,
 };
 
-/** Works out what a bank's category name covers. Results are cached. */
+/** Determines what a bank's category name covers. Results are cached. */
 export const parseCategoryName = memoizeByKey((name): ParsedCategoryName => {
   const term = findExactTerm(splitIntoWords(name));
-  // "METRO" is the shop, and "Metro" is public transport.
+  // "METRO" is the merchant, and "Metro" is public transport.
   if (term && !isVerbatimSpelling(name)) {
     return {...NO_CATEGORY, keys: term.keys, narrowestKeys: term.narrowestKeys};
   }
-  return name.length > MAX_NAME_LENGTH || findBundledMerchant(name)
+  return name.length > MAX_PARSED_LENGTH || findBundledMerchant(name)
     ? NO_CATEGORY
     : parseCompoundName(name);
 });
@@ -79,7 +79,7 @@ function parseCompoundName(name: string): ParsedCategoryName {
   return {...NO_CATEGORY, keys, narrowestKeys, excludedKeys, isPortalLimited};
 }
 
-/** "Via Instacart" reads like a channel, but names a shop. */
+/** "Via Instacart" reads like a channel, but names a merchant. */
 function isChannelQualifier(qualifier: Phrase): boolean {
   return (
     hasPurchaseChannel(qualifier) &&
@@ -108,7 +108,7 @@ function isRestricted(conjuncts: Conjunct[], remarks: Phrase[]): boolean {
   );
 }
 
-/** A shop limits "Одежда и обувь Lamoda"; in "Gas and Target" it is a second offer. */
+/** A merchant limits "Одежда и обувь Lamoda"; in "Gas and Target" it is a second offer. */
 function isShopLimited(conjuncts: Conjunct[], remarks: Phrase[]): boolean {
   return (
     remarks.some(hasBundledMerchant) ||
@@ -136,7 +136,7 @@ function listExcludedKeys(
 
 function listCoveredTerms(conjuncts: Conjunct[]): CategoryTerm[] {
   const terms = conjuncts.flatMap(({term}) => term ?? []);
-  // A keyword beside an unknown conjunct is part of a shop's name: "Coffee & Co".
+  // A keyword beside an unknown conjunct is part of a merchant's name: "Coffee & Co".
   const isFullyKnown = terms.length === conjuncts.length;
   return terms.filter(term => isFullyKnown || !term.isKeyword);
 }

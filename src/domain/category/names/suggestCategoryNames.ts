@@ -60,11 +60,12 @@ function findTermsByPrefix(prefix: string): CategoryTerm[] {
   return getCategoryTerms()
     .filter(({text}) => hasWordPrefix(text, prefix))
     .sort(
-      (a, b) =>
-        Number(a.isKeyword) - Number(b.isKeyword) ||
-        Number(b.text.startsWith(prefix)) - Number(a.text.startsWith(prefix)) ||
-        Number(STANDARD_NAMES.has(b.wording)) -
-          Number(STANDARD_NAMES.has(a.wording)) ||
-        a.text.length - b.text.length,
+      (first, second) =>
+        Number(first.isKeyword) - Number(second.isKeyword) ||
+        Number(second.text.startsWith(prefix)) -
+          Number(first.text.startsWith(prefix)) ||
+        Number(STANDARD_NAMES.has(second.wording)) -
+          Number(STANDARD_NAMES.has(first.wording)) ||
+        first.text.length - second.text.length,
     );
 }

@@ -8,7 +8,7 @@ import {
   matchRelatedCategories,
   matchWholeWords,
 } from './matchCategories';
-import {isOutpaidByPart, mergeUmbrellaMatches} from './umbrellaMatches';
+import {hasHigherPartialMatch, mergeUmbrellaMatches} from './umbrellaMatches';
 
 /** Each list has a card once, highest percent first. */
 export interface Classification {
@@ -38,34 +38,44 @@ export function classifyCategories(
   target: Target,
 ): Classification {
   const {kinds} = target;
-  const {kindMatches, direct, listed, unlisted, allBase, ...answer} =
-    matchTarget(index, target);
-  const related = subtractMatches(
+  const {
+    kindMatches,
+    directMatches,
+    rankedMatches,
+    demotedMatches,
+    allBaseRates,
+    bestMatch,
+    isAmbiguous,
+  } = matchTarget(index, target);
+  const relatedMatches = subtractMatches(
     matchRelatedCategories(index, kinds),
     kindMatches,
   ).filter(match => !isInactive(match));
 
-  const matches = listBestPerCard(listed);
-  const base = excludeOutpaid(allBase, matches);
-  const activeBase = base.filter(isActive);
+  const matches = listBestPerCard(rankedMatches);
+  const relevantBaseRates = excludeRedundantBaseRates(allBaseRates, matches);
+  const activeBaseRates = relevantBaseRates.filter(isActive);
   const isBaseExcluded = kinds[0]?.mccEntry?.isExcludedFromBaseRate ?? false;
-  const baseRates = isBaseExcluded ? [] : listBestPerCard(activeBase);
+  const baseRates = isBaseExcluded ? [] : listBestPerCard(activeBaseRates);
   const matchedCards = new Set(matches.map(({card}) => card));
 
   return {
-    ...answer,
+    bestMatch,
+    isAmbiguous,
     matches,
     possibleMatches: listBestPerCard([
-      ...unlisted.filter(({card}) => !matchedCards.has(card)),
-      ...[...direct, ...base].filter(isConditional),
-      ...subtractMatches(related, matches),
-      ...(isBaseExcluded ? activeBase : []),
+      ...demotedMatches.filter(({card}) => !matchedCards.has(card)),
+      ...[...directMatches, ...relevantBaseRates].filter(isConditional),
+      ...subtractMatches(relatedMatches, matches),
+      ...(isBaseExcluded ? activeBaseRates : []),
     ]),
     baseRates,
-    inactiveMatches: listBestPerCard([...direct, ...base].filter(isInactive)),
+    inactiveMatches: listBestPerCard(
+      [...directMatches, ...relevantBaseRates].filter(isInactive),
+    ),
     hasNoCategory:
-      direct.length + related.length === 0 &&
-      (base.length === 0 || kinds[0]?.id !== ALL_PURCHASES_KEY),
+      directMatches.length + relatedMatches.length === 0 &&
+      (relevantBaseRates.length === 0 || kinds[0]?.id !== ALL_PURCHASES_KEY),
   };
 }
 
@@ -81,38 +91,43 @@ function matchTarget(
   const nameMatches = nameText
     ? subtractMatches(matchWholeWords(index, nameText, isTerm), kindMatches)
     : [];
-  const direct = kindMatches.concat(nameMatches);
-  const {listed, unlisted} = splitActiveMatches(direct.filter(isActive));
-  const allBase = matchBaseRates(index, kinds);
-  const bestMatch = findBestMatch(listed, allBase, unlisted);
+  const directMatches = kindMatches.concat(nameMatches);
+  const {rankedMatches, demotedMatches} = splitActiveMatches(
+    directMatches.filter(isActive),
+  );
+  const allBaseRates = matchBaseRates(index, kinds);
+  const bestMatch = findBestMatch(rankedMatches, allBaseRates, demotedMatches);
   const isAmbiguous = isTerm
-    ? isUmbrella && isOutpaidByPart(bestMatch, matchesByKind)
-    : hasDifferentWinners(matchesByKind);
+    ? isUmbrella && hasHigherPartialMatch(bestMatch, matchesByKind)
+    : hasDifferentBestMatches(matchesByKind);
   return {
     kindMatches,
-    direct,
-    listed,
-    unlisted,
-    allBase,
+    directMatches,
+    rankedMatches,
+    demotedMatches,
+    allBaseRates,
     isAmbiguous,
     bestMatch: isAmbiguous ? null : bestMatch,
   };
 }
 
 /** Once a category lists the code, those that list no codes leave the ranked list. */
-function splitActiveMatches(active: readonly Match[]) {
-  if (!active.some(({matchReason}) => matchReason === 'listsCode')) {
-    return {listed: active, unlisted: []};
+function splitActiveMatches(activeMatches: readonly Match[]) {
+  if (!activeMatches.some(({matchReason}) => matchReason === 'listsCode')) {
+    return {rankedMatches: activeMatches, demotedMatches: []};
   }
-  const unlisted = active.filter(
+  const demotedMatches = activeMatches.filter(
     ({matchReason}) =>
       matchReason === 'typicalForCode' || matchReason === 'narrowerCategory',
   );
-  return {listed: subtractMatches(active, unlisted), unlisted};
+  return {
+    rankedMatches: subtractMatches(activeMatches, demotedMatches),
+    demotedMatches,
+  };
 }
 
 /** Leaves out the base rates of cards with a match that pays as much. */
-function excludeOutpaid(
+function excludeRedundantBaseRates(
   baseRates: readonly Match[],
   matches: readonly Match[],
 ): Match[] {
@@ -126,11 +141,11 @@ function excludeOutpaid(
   );
 }
 
-function hasDifferentWinners(matchesByKind: readonly Match[][]): boolean {
+function hasDifferentBestMatches(matchesByKind: readonly Match[][]): boolean {
   const [firstMatches = [], ...otherMatches] = matchesByKind;
-  const winner = findBestMatch(firstMatches)?.category;
+  const bestCategory = findBestMatch(firstMatches)?.category;
   return otherMatches.some(
-    matches => findBestMatch(matches)?.category !== winner,
+    matches => findBestMatch(matches)?.category !== bestCategory,
   );
 }
 

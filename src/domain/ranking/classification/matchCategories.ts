@@ -42,7 +42,7 @@ function matchRelatedKeys(
     .flatMap(key =>
       getEntries(index, key).concat(getPartialEntries(index, key)),
     )
-    .filter(entry => !isRuledOut(kind, entry));
+    .filter(entry => !isKindExcluded(kind, entry));
   const usualCode = mccCode === null && getMainMccCode(standardCategory.key);
   return createMatches(entries, 'relatedCategory', mccCode).map(match =>
     usualCode && includesMccCode(match.category, usualCode)
@@ -87,7 +87,7 @@ export function matchBaseRates(
     index.baseRateEntries.filter(
       entry =>
         entry.name.excludedIds.length === 0 ||
-        !kinds.some(kind => isRuledOut(kind, entry)),
+        !kinds.some(kind => isKindExcluded(kind, entry)),
     ),
     mccEntry?.isExcludedFromBaseRate ? 'excludedFromBaseRate' : 'baseRate',
     mccCode,
@@ -143,7 +143,7 @@ function matchKey(
     : [];
   const coveringEntries = getEntries(index, standardCategory.key)
     .concat(subcategoryEntries)
-    .filter(entry => !isRuledOut(kind, entry));
+    .filter(entry => !isKindExcluded(kind, entry));
   const narrowerEntries = getPartialEntries(index, standardCategory.key).filter(
     entry => !subcategoryEntries.includes(entry),
   );
@@ -152,7 +152,7 @@ function matchKey(
   );
 }
 
-function isRuledOut(kind: PurchaseKind, {name}: IndexEntry): boolean {
+function isKindExcluded(kind: PurchaseKind, {name}: IndexEntry): boolean {
   return name.excludedIds.some(
     id => id === kind.id || id === kind.standardCategory?.key,
   );

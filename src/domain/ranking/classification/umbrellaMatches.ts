@@ -38,7 +38,7 @@ export function mergeUmbrellaMatches(
 }
 
 /** Whether no category wins an umbrella term, while one of its parts beats the base rate. */
-export function isOutpaidByPart(
+export function hasHigherPartialMatch(
   bestMatch: Match | null,
   matchesByKind: readonly Match[][],
 ): boolean {

@@ -9,7 +9,7 @@ import type {KnownMerchant} from '../../merchant/merchantIndex';
 import {splitIntoWords} from '../../text/normalizeText';
 import {stemWord} from '../../text/stemWord';
 
-/** Words that limit a merchant's offer to orders placed outside its shops. */
+/** Words that limit a merchant's offer to online or delivered orders. */
 const REMOTE_ORDER_WORD = /^(?:online|delivery|онлайн|доставк.)$/;
 
 const DOMAIN_SUFFIX = /^(?:com|co|ru|ру|рф)$/;

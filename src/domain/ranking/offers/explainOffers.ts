@@ -4,7 +4,7 @@ import {
   findLowestRate,
   listOfferSegments,
   type Offer,
-  recordRate,
+  recordHighestRate,
 } from './spendingSegments';
 
 export type OfferReason =
@@ -26,20 +26,22 @@ export function explainOffers<Candidate extends Offer>(
   const chosenOffers = suggestOffers(choice);
   const chosenOfferByRateId = new Map<string, Offer>();
   for (const offer of chosenOffers) {
-    recordRate(chosenOfferByRateId, listOfferSegments(offer), offer);
+    recordHighestRate(chosenOfferByRateId, listOfferSegments(offer), offer);
   }
   return offers.map(offer => {
     const isChosen = chosenOffers.includes(offer);
     const comparison = compareOffer({offer, otherCardCategories});
     const hasGain =
       comparison.type === 'notCovered' || comparison.type === 'higherRate';
-    const drawback =
-      hasGain && !isChosen ? findDrawback(offer, chosenOfferByRateId) : null;
-    return {offer, isChosen, reason: drawback ?? comparison};
+    const omissionReason =
+      hasGain && !isChosen
+        ? findOmissionReason(offer, chosenOfferByRateId)
+        : null;
+    return {offer, isChosen, reason: omissionReason ?? comparison};
   });
 }
 
-function findDrawback(
+function findOmissionReason(
   offer: Offer,
   chosenOfferByRateId: ReadonlyMap<string, Offer>,
 ): OfferReason | null {

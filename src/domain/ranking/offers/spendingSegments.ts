@@ -56,13 +56,17 @@ export function indexBestCategories(
 ): Map<string, CashbackCategory> {
   const categoryByRateId = new Map<string, CashbackCategory>();
   for (const category of categories.filter(({status}) => status === 'active')) {
-    recordRate(categoryByRateId, resolveName(category.name).kinds, category);
+    recordHighestRate(
+      categoryByRateId,
+      resolveName(category.name).kinds,
+      category,
+    );
   }
   return categoryByRateId;
 }
 
 /** Stores `rate` under the id of each of `targets` where it is the highest so far. */
-export function recordRate<Rate extends Offer>(
+export function recordHighestRate<Rate extends Offer>(
   rateById: Map<string, Rate>,
   targets: readonly {id: string}[],
   rate: Rate,

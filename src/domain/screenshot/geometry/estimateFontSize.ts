@@ -21,7 +21,7 @@ const ADVANCE_BY_CHARACTER = new Map(
 );
 
 /**
- * Estimates the font size of `text` from its `width`. Heights would not do:
+ * Estimates the font size of `text` from its `width`. Heights are unreliable:
  * Tesseract's depend on the letters, and Vision's are those of the whole line.
  */
 export function estimateFontSize({

@@ -1,7 +1,7 @@
 import {uniteBoxes} from '../geometry/box';
 import {type Chain, linkIntoChains} from '../geometry/linkIntoChains';
 import {listNeighbors} from '../geometry/neighbors';
-import {introducesList} from '../text/applyListRates';
+import {isListIntroduction} from '../text/applyListRates';
 import {extractName} from '../text/extractName';
 import {isKnownName} from '../text/knownNames';
 import {isBareRate} from '../text/parsedOffer';
@@ -29,7 +29,7 @@ export interface Paragraph extends TextBlock {
 }
 
 const MAX_LINE_GAP_EM = 0.95;
-const MIN_SENTENCE_LENGTH = 30;
+const MIN_RATE_SENTENCE_LENGTH = 30;
 /** The least font size ratio of two lines, by how strongly their wording links them. */
 const MIN_FONT_SIZE_RATIOS = {certain: 0.75, likely: 0.87, possible: 0.91};
 
@@ -46,7 +46,7 @@ function createParagraph(lines: Chain<TextBlock>): Paragraph {
   const offers = parseLine(text);
   const name = offers[0]?.name ?? extractName(text);
   const rateKind =
-    isBareRate(offers) && !introducesList(text) ? 'rate' : 'offer';
+    isBareRate(offers) && !isListIntroduction(text) ? 'rate' : 'offer';
   return {
     ...uniteBoxes(lines),
     text,
@@ -74,7 +74,7 @@ function isContinuation(
   }
   const hasTwoRates = line.kind !== 'text' && next.kind !== 'text';
   const isLoneRate =
-    line.kind === 'rate' && line.text.length < MIN_SENTENCE_LENGTH;
+    line.kind === 'rate' && line.text.length < MIN_RATE_SENTENCE_LENGTH;
   if (hasTwoRates || isLoneRate || next.kind === 'rate') {
     return false;
   }
@@ -93,7 +93,9 @@ function isContinuation(
 
 function canFormOneName(line: Paragraph, next: Paragraph): boolean {
   const endsWithName =
-    line.name !== '' && !line.text.endsWith('%') && !introducesList(line.text);
+    line.name !== '' &&
+    !line.text.endsWith('%') &&
+    !isListIntroduction(line.text);
   return (
     endsWithName &&
     !isSentenceCase(next.name) &&

@@ -133,7 +133,7 @@ function weighPosition(rate: Label, name: Label, direction: Direction): number {
   return alignmentWeight * weighGap(verticalGapEm, direction);
 }
 
-/** Falls steeply around `CLOSE_GAP_EM`: close text belongs together, but one wide gap is as good as another. */
+/** Falls steeply around `CLOSE_GAP_EM`: adjacent text is related, and all wide gaps weigh about the same. */
 function weighGap(gapEm: number, direction: Direction): number {
   const minWeight = DISTANT_WEIGHTS[direction];
   return minWeight + (1 - minWeight) / (1 + (gapEm / CLOSE_GAP_EM) ** 6);

@@ -35,7 +35,10 @@ export function pairRatesWithNames(labels: readonly Label[]): Pairing[] {
     .map(([pairing]) => pairing);
 }
 
-/** A rate whose name was cut off or not read takes some other text, in a way that the rates in line with it do not. */
+/**
+ * Whether `pairing` is weak and arranged unlike any other, although its rate is
+ * aligned with other rates. This occurs when its own name was cut off or not read.
+ */
 function isOutlier(pairing: Pairing, neighbors: readonly Pairing[]): boolean {
   const peers = neighbors.filter(
     ({rate}) =>

@@ -16,9 +16,9 @@ const MAX_SCALE = 3;
 /**
  * Each language is read on its own, because with both models loaded Tesseract
  * accepts "Kpacota" for "Красота". The other settings differ so that the errors
- * differ: the short run finds narrow badges, the long one spares huge digits.
+ * differ: the short run finds narrow badges, the long one keeps large digits.
  */
-const PAGE_READINGS = [
+const PAGE_PASS_SETTINGS = [
   {language: 'rus', relativeScale: 1, backgroundRunLength: 69},
   {language: 'eng', relativeScale: 8 / 11, backgroundRunLength: 76},
 ] as const;
@@ -27,7 +27,7 @@ const PAGE_READINGS = [
 export function planPagePasses(image: ImageSize): RecognitionPass[] {
   const scale = getPageScale(image);
   return splitIntoTiles(image, scale).flatMap(tile =>
-    PAGE_READINGS.map(({relativeScale, ...settings}) => ({
+    PAGE_PASS_SETTINGS.map(({relativeScale, ...settings}) => ({
       ...tile,
       ...settings,
       scale: scale * relativeScale,

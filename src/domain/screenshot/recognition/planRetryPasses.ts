@@ -12,12 +12,12 @@ import {
   type RecognitionPass,
 } from './recognitionPass';
 
-const MAX_LINE_COUNT = 30;
+const MAX_RETRIED_LINE_COUNT = 30;
 /** Smaller text is illegible, and its scale would have no bound. */
 const MIN_FONT_SIZE_PIXELS = 6;
 const PADDING_EM = 0.3;
 const BACKGROUND_RUN_LENGTH_EM = 1.3;
-const RETRY_READINGS = [
+const RETRY_PASS_SETTINGS = [
   {language: 'rus', fontSizePixels: 32},
   {language: 'eng', fontSizePixels: 48},
   {language: 'eng', fontSizePixels: 26},
@@ -43,7 +43,7 @@ export function planRetryPasses(
     doubtfulWords,
   )
     .filter(line => line.fontSize >= MIN_FONT_SIZE_PIXELS)
-    .slice(0, MAX_LINE_COUNT)
+    .slice(0, MAX_RETRIED_LINE_COUNT)
     .flatMap(line => planLinePasses(line, image));
 }
 
@@ -75,7 +75,7 @@ function planLinePasses(line: TextBlock, image: ImageSize): RecognitionPass[] {
   const top = Math.max(0, Math.floor(line.top - padding));
   const right = Math.min(image.width, Math.ceil(getRight(line) + padding));
   const bottom = Math.min(image.height, Math.ceil(getBottom(line) + padding));
-  return RETRY_READINGS.map(({language, fontSizePixels}) => ({
+  return RETRY_PASS_SETTINGS.map(({language, fontSizePixels}) => ({
     left,
     top,
     width: right - left,

@@ -1,6 +1,6 @@
 import type {CashbackCategory} from '../../category/category';
 import {
-  hasOtherTerms,
+  hasChangedFields,
   type ImportedRow,
 } from '../../category/changes/importCategories';
 import {compareOffer} from '../../ranking/offers/compareOffer';
@@ -60,7 +60,7 @@ function compareWithOtherCards(
 }
 
 function getSaveEffect(category: CashbackCategory, row: ImportedRow) {
-  return hasOtherTerms(category, row) ? 'updated' : 'unchanged';
+  return hasChangedFields(category, row) ? 'updated' : 'unchanged';
 }
 
 function isSameOffer(first: Offer, second: Offer): boolean {

@@ -46,7 +46,7 @@ export function isRowEdited({edits}: ReviewRow): boolean {
   return Object.keys(edits).length > 0;
 }
 
-/** Whether `row` was read as cashback or added by hand. The rest is "Other text". */
+/** Whether `row` was read as cashback or added manually. The rest is "Other text". */
 export function isOfferRow({candidate}: ReviewRow): boolean {
   return candidate.selected;
 }

@@ -42,7 +42,7 @@ export function suggestRows(
   };
 }
 
-/** Whether an offer was passed over although the limit had room, because it adds nothing. */
+/** Whether an offer was not chosen although `selectionLimit` was not reached, because it adds nothing. */
 export function hasUnusedPicks({
   selectionLimit,
   explanationByRowId,

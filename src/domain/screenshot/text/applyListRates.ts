@@ -11,7 +11,7 @@ const LIST_INTRODUCTION = compileWords(
 const FIRST_TAB = /^(?:home|accounts?|главн(?:ая|ый))$/i;
 
 /** Whether `text` announces a list: "Earn 5% in these categories". */
-export function introducesList(text: string): boolean {
+export function isListIntroduction(text: string): boolean {
   return LIST_INTRODUCTION.test(text);
 }
 
@@ -23,7 +23,7 @@ export function applyListRates(lines: readonly ParsedLine[]): ParsedLine[] {
     if (offer) {
       // Under "up to 5%" each name has a rate of its own.
       const isShared =
-        introducesList(line.text) &&
+        isListIntroduction(line.text) &&
         scoreName(offer.name) === NAME_SCORES.none &&
         !offer.rate.isUpperLimit;
       listOffer = isShared ? offer : undefined;

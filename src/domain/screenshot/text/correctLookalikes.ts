@@ -4,7 +4,7 @@ const LATIN_LOOKALIKES = 'ABCEHKMOPTXaceopxyk3';
 const CYRILLIC_LOOKALIKES = 'АВСЕНКМОРТХасеорхукЗ';
 
 /**
- * Corrects characters that were read as their twins in the other alphabet:
+ * Corrects characters that were read as their lookalikes in the other alphabet:
  * "З%", "Цвeты", "Ha все покупки", "A3C".
  */
 export function correctLookalikes(line: string): string {
@@ -21,8 +21,12 @@ export function correctLookalikes(line: string): string {
 function correctWord(word: string, isRussianLine: boolean): string {
   const hasLatin = /[A-Za-z]/.test(word);
   const hasCyrillic = /[А-яЁё]/.test(word);
-  const cyrillic = transliterate(word, LATIN_LOOKALIKES, CYRILLIC_LOOKALIKES);
-  const latin = transliterate(word, CYRILLIC_LOOKALIKES, LATIN_LOOKALIKES);
+  const cyrillic = replaceCharacters(
+    word,
+    LATIN_LOOKALIKES,
+    CYRILLIC_LOOKALIKES,
+  );
+  const latin = replaceCharacters(word, CYRILLIC_LOOKALIKES, LATIN_LOOKALIKES);
   const spellings = [
     ...(hasLatin && /^[А-яЁё]+$/.test(cyrillic) ? [cyrillic] : []),
     ...(hasCyrillic && /^[A-Za-z]+$/.test(latin) ? [latin] : []),
@@ -40,7 +44,11 @@ function correctWord(word: string, isRussianLine: boolean): string {
     : word;
 }
 
-function transliterate(word: string, source: string, target: string): string {
+function replaceCharacters(
+  word: string,
+  source: string,
+  target: string,
+): string {
   return [...word]
     .map(character => target[source.indexOf(character)] ?? character)
     .join('');

@@ -31,7 +31,7 @@ function joinLines(line: string, nextLine: string): string | null {
   const rate = findRates(line).at(-1);
   if (!rate) {
     const nextText = nextLine.slice(0, findRates(nextLine)[0]?.start);
-    return isBrokenName(line, nextText) ? text : null;
+    return isWrappedName(line, nextText) ? text : null;
   }
   if (hasRate(nextLine)) {
     return null;
@@ -47,12 +47,12 @@ function joinLines(line: string, nextLine: string): string | null {
   }
   // A right-aligned rate is read between the two lines of its name.
   const name = line.slice(0, rate.start).trim();
-  return isNameEnding(nextLine) && isBrokenName(name, nextLine)
+  return isNameEnding(nextLine) && isWrappedName(name, nextLine)
     ? `${joinWrappedText(name, nextLine)} ${line.slice(rate.start)}`
     : null;
 }
 
-function isBrokenName(text: string, nextText: string): boolean {
+function isWrappedName(text: string, nextText: string): boolean {
   if (scoreName(extractName(text)) < NAME_SCORES.plausible) {
     return false;
   }

@@ -1,4 +1,4 @@
-import {introducesList} from './applyListRates';
+import {isListIntroduction} from './applyListRates';
 import {extractName} from './extractName';
 import {isBareRate, type ParsedLine} from './parsedOffer';
 import {applyTitle} from './parseLine';
@@ -38,7 +38,7 @@ function matchTitles(lines: readonly ParsedLine[], step: number): TitleMatch[] {
   return lines.flatMap(({text}, rateIndex) => {
     // Consecutive rates are a column that was read apart from its names.
     const isInColumn = hasBareRate(rateIndex - 1) || hasBareRate(rateIndex + 1);
-    if (!hasBareRate(rateIndex) || isInColumn || introducesList(text)) {
+    if (!hasBareRate(rateIndex) || isInColumn || isListIntroduction(text)) {
       return [];
     }
     const titleIndex = findTitleIndex(lines, rateIndex + step);
