@@ -8,6 +8,8 @@ export interface GrayImage {
 const LUMA_TOLERANCE = 20;
 /** Shapes of a lower contrast are not amplified to black. */
 const MIN_GLYPH_CONTRAST = 50;
+/** An outline is higher than this fraction of the run length. */
+const MIN_OUTLINE_HEIGHT_RATIO = 2 / 3;
 /** An outline covers less than this fraction of its bounding box. */
 const MAX_OUTLINE_COVERAGE = 0.3;
 const WHITE = 255;
@@ -142,7 +144,7 @@ function isOutline(
   );
   return (
     width > runLength &&
-    3 * height > 2 * runLength &&
+    height > MIN_OUTLINE_HEIGHT_RATIO * runLength &&
     indices.length < MAX_OUTLINE_COVERAGE * width * height
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '../userData/fieldSchemas';
 import {MAX_CARD_NOTE_LENGTH, MAX_NAME_LENGTH} from '../userData/limits';
 
+/** RGB, RGBA, RRGGBB or RRGGBBAA, with an optional "#". */
 const HEX_COLOR = /^#?([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i;
 
 /** Returns "#RRGGBB" for a `HEX_COLOR`, without its alpha channel. */

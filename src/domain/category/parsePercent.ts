@@ -6,6 +6,7 @@ export type PercentErrorCode =
 type PercentResult =
   {isValid: true; percent: number} | {isValid: false; error: PercentErrorCode};
 
+/** Stricter than `Number`, which also accepts "1e1" and "0x5". */
 const DECIMAL_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
 
 /** Parses a percentage as people type it: "5", "5,5", ".5" or "5 %". */

@@ -30,6 +30,7 @@ const TOKEN_PATTERN = new RegExp(
 /** "MCC", "MCC-коды", "codes" and the like. "МСС" is often typed in Cyrillic. */
 const LABEL = `(?:(?:[mм][cс]{2}s?|codes?|коды?)[\\s${DASHES}]*){0,2}`;
 const FILLER_PATTERN = new RegExp(`^(?:${LABEL}|and|or|и|или)\\.?$`, 'i');
+/** A whole token. Captures a code and, for a range, its end. */
 const RANGE_PATTERN = new RegExp(
   `^${LABEL}(\\d{4})(?:\\s*[${DASHES}]+\\s*(\\d{4}))?\\.?$`,
   'i',

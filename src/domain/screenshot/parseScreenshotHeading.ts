@@ -16,9 +16,11 @@ const MONTH_PATTERNS = MONTHS.map(compileWords);
 const DATE = compileWords(
   `\\d(?:st|nd|rd|th)? (?:${MONTH})|(?:${MONTH})\\.? \\d{1,2}(?:st|nd|rd|th)?(?![\\d%])`,
 );
+/** A period from day 1 to day 20 or later: "1 по 28", "1 march - 31". */
 const WHOLE_MONTH =
   /(?<!\d)1(?: \p{L}+)? ?(?:[-–—]|по|to) ?(?:\p{L}+ )?[23]\d/u;
 const TITLE_WORD = compileWords(`categor…|категори…|выгода|offers|${REWARD}`);
+/** Excludes amounts of roubles or points: "2000 ₽", "2000 баллов". */
 const YEAR = /(?<!\d)20\d\d(?!\d| ?[₽рб])/;
 
 const NUMERALS = [
@@ -31,6 +33,7 @@ const NUMERALS = [
   'seven|семь|семи',
   'eight|восемь|восьми',
 ];
+/** Captures a numeral, or a number from 1 to 99 that is not a percent. */
 const COUNT = `([1-9]\\d?(?![\\d.,]* ?%|\\d)|${NUMERALS.join('|')})`;
 const SELECTION_LIMITS = [
   `(?:selected|chosen|выбран[оаы]):? \\d+ (?:of|из) ${COUNT}`,

@@ -64,6 +64,7 @@ function convertOffer(offer: ParsedOffer): ImportCandidate[] {
   ];
 }
 
+/** Returns no candidate for text without a word of three characters. */
 function convertOtherText(text: string): ImportCandidate[] {
   const name = cleanName(getFirstCell(text).slice(0, MAX_SENTENCE_LENGTH));
   if (!/\p{L}\S\p{L}/u.test(name)) {

@@ -13,6 +13,7 @@ const CYRILLIC_BY_LATIN_LOOKALIKE: Record<string, string> = {
   y: 'у',
 };
 
+/** Anything but printable ASCII and "а" to "я", which need no Unicode normalisation. */
 const NON_BASIC_CHARACTER = /[^ -~а-я]/;
 const ACCENTS_AND_FORMAT_CHARACTERS = /[\p{Mn}\p{Cf}]/gu;
 const ADJACENT_SCRIPTS = /[a-z][а-я]|[а-я][a-z]/;

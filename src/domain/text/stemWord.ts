@@ -1,3 +1,4 @@
+/** Captures a stem of two or more letters before its ending: "аптек" in "аптеках". */
 const RUSSIAN_INFLECTION = /^(..+?)[аеиоуыэюяйь]+(?:ми|го|му|[хмв])?$/;
 
 /** A vowel that the word's other forms lack: "покупок", "игрушек". */
@@ -27,6 +28,7 @@ export function stemWord(word: string): string {
   return word.endsWith('s') ? removeEnglishPlural(word) : stemRussianWord(word);
 }
 
+/** Handles "-ies", "-es" after a sibilant, and "-s". A final "ss" is no plural. */
 function removeEnglishPlural(word: string): string {
   return word.replace(/ies$/, 'y').replace(/(ss|sh|ch|x)es$|([^s])s$/, '$1$2');
 }

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {MAX_NAME_LENGTH} from './limits';
 
+/** Neither whitespace, a zero-width format character nor a combining mark. */
 const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{Mn}]/u;
 
 export const idSchema = z.string().min(1);

@@ -11,6 +11,7 @@ export interface Conjunct {
   qualifier?: Phrase;
 }
 
+/** The first word of a qualifier: "at Costco", "в аэропорт". */
 const QUALIFIER_PREPOSITION =
   /^(?:at|in|on|from|with|by|through|thru|via|using|в|во|на|по|за|с|со|от|из|при|через)$/;
 

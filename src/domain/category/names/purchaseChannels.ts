@@ -1,5 +1,6 @@
 import type {Phrase} from './splitCategoryName';
 
+/** A wallet or a way to pay, with its brand: "apple pay", "digital wallets", "сбп". */
 const PAYMENT_METHOD =
   /(?:^| )(?:(?:\S+ ?)?(?:pay|пэй)|paypal|venmo|(?:\S+ )?wallets?|contactless|nfc|qr|сбп|смартфоном|телефоном|часами|(?:улыбк|биометри|бесконтактн|токен|стикер)\S*)(?= |$)/;
 
@@ -11,6 +12,7 @@ const CHANNEL_INTRODUCTION =
 const PORTAL_NOUN =
   /(?:travel|portal|rewards center|website|\bapp|тр[еэ]вел|путешестви|афиш|шопп?инг|портал|приложени|сайт|банк)(?:[аеиуя]х?)?(?= |$)/;
 
+/** A whole qualifier that names a site: "в сбербанк онлайн", "on chase com". */
 const ONLINE_BANK = /^(?:в \S+ онлайн|(?:on|at) \S+ com)$/;
 
 /** Whether `phrase` refers to a portal, an app or a payment method. */

@@ -15,15 +15,18 @@ interface CategoryNameParts {
 /** Normalisation would turn these into letters. */
 const TRADEMARK_SIGN = /[™℠]/g;
 
+/** "5%", "up to 1.5%", a points multiplier such as "3x", or "cash back". */
 const RATE = /(?:up to |до )?\d+(?:[.,]\d+)? ?(?:%|x\b)|\bcash back\b/g;
 
 /** A cap, a minimum amount or a required plan, up to the end of its clause. */
 const CONDITION =
   /([ (])(?:(?:up to|on the first|over|до|от|свыше) [$£€]?\d|с подпиской)[^)]*/g;
 
+/** Captures the space or bracket before an "except" clause, and the items that it lists. */
 const EXCLUSION =
   /([ (])(?:excluding|excludes|excl|except|not including|other than|but not|кроме|за исключением|исключая|не включая|без)[ .:]([^)]*)/g;
 
+/** Text in brackets, which may be unclosed, or a leading label such as "q1:". */
 const REMARK = /\([^)]*\)?|^[^:(]*:(?=.*[a-zа-я])/g;
 
 /** A slash before a single letter is part of an abbreviation: "ж/д". */

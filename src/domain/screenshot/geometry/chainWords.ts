@@ -35,6 +35,7 @@ function isNextWord(word: Word, next: Word): boolean {
   );
 }
 
+/** The width of one or two characters gives no reliable font size, except for a rate. */
 function hasMeasurableSize({text}: Word): boolean {
   return text.length > 2 || /\d%/.test(text);
 }

@@ -5,6 +5,8 @@ export type Neighborhood<Item> = [item: Item, neighbors: Item[]];
 /** Comparing a box with a bounded number of others on each side keeps every step linear in time. */
 const NEIGHBOR_COUNT = 32;
 const MAX_ROW_NEIGHBOR_COUNT = 100;
+/** A box's row is searched to this multiple of its height below its centre. */
+const ROW_SEARCH_HEIGHT_FACTOR = 2;
 
 /** Returns `items` from top to bottom, each with those vertically nearest to it. */
 export function listNeighbors<Item extends Box>(
@@ -27,7 +29,8 @@ export function listRowNeighbors<Item extends Box>(
     [],
   ]);
   neighborhoods.forEach(([item, neighbors], index) => {
-    const maxCenterY = getCenterY(item) + 2 * item.height;
+    const maxCenterY =
+      getCenterY(item) + ROW_SEARCH_HEIGHT_FACTOR * item.height;
     const following = neighborhoods.slice(
       index + 1,
       index + 1 + MAX_ROW_NEIGHBOR_COUNT,

@@ -7,7 +7,9 @@ export interface Word extends Box {
   confidence: number;
 }
 
+/** The upper quartile represents a clean reading, since icons lower the median. */
 const CONFIDENT_QUANTILE = 0.75;
+/** A word is doubtful below this fraction of a clean reading's confidence. */
 const CONFIDENT_RATIO = 0.88;
 
 /** Returns the confidence below which a word is doubtful, on the scale of the engine that read `words`. */

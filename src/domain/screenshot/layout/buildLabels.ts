@@ -13,6 +13,7 @@ export interface Label extends Paragraph {
 
 /** Text that could be the next row's name must be closer than other text. */
 const MAX_SUBTITLE_GAPS_EM = {nameLike: 1, other: 1.3};
+/** The largest font size of a name-like subtitle, relative to its title's. */
 const MAX_FONT_SIZE_RATIOS = {description: 1.02, other: 0.93};
 
 export function buildLabels(paragraphs: readonly Paragraph[]): Label[] {

@@ -29,6 +29,10 @@ export interface Paragraph extends TextBlock {
 }
 
 const MAX_LINE_GAP_EM = 0.95;
+/**
+ * A nameless rate with this many characters is a sentence, which the next line
+ * may continue.
+ */
 const MIN_RATE_SENTENCE_LENGTH = 30;
 /** The least font size ratio of two lines, by how strongly their wording links them. */
 const MIN_FONT_SIZE_RATIOS = {certain: 0.75, likely: 0.87, possible: 0.91};

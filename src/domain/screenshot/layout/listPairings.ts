@@ -30,11 +30,13 @@ export interface Pairing extends Box {
 
 const MAX_VERTICAL_GAP_EM = 7;
 const CLOSE_GAP_EM = 1.1;
+const GAP_FALLOFF_EXPONENT = 6;
 /**
  * The weight of a distant name. Lists put a name and its rate at opposite ends
  * of a row, and tiles put the rate at the top more often than at the bottom.
  */
 const DISTANT_WEIGHTS = {left: 0.8, right: 0.8, above: 0.38, below: 0.5};
+/** The highest weight of a name above or below that is not aligned with its rate. */
 const UNALIGNED_WEIGHT = 0.8;
 /** The sideways gap that halves the weight of a name above or below. */
 const HALF_WEIGHT_GAP_EM = 15;
@@ -136,5 +138,8 @@ function weighPosition(rate: Label, name: Label, direction: Direction): number {
 /** Falls steeply around `CLOSE_GAP_EM`: adjacent text is related, and all wide gaps weigh about the same. */
 function weighGap(gapEm: number, direction: Direction): number {
   const minWeight = DISTANT_WEIGHTS[direction];
-  return minWeight + (1 - minWeight) / (1 + (gapEm / CLOSE_GAP_EM) ** 6);
+  return (
+    minWeight +
+    (1 - minWeight) / (1 + (gapEm / CLOSE_GAP_EM) ** GAP_FALLOFF_EXPONENT)
+  );
 }

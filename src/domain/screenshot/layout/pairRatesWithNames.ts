@@ -5,7 +5,10 @@ import {isHorizontal, listPairings, type Pairing} from './listPairings';
 import {getFontSizeRatio, isAligned} from './textBlock';
 
 const MIN_FONT_SIZE_RATIO = 0.8;
+/** The weight that a pairing needs when no other has its arrangement. */
 const MIN_UNSUPPORTED_WEIGHT = 0.75;
+/** The share of its weight that a pairing adds to each other one of its arrangement. */
+const SUPPORT_FACTOR = 0.5;
 const OFFSET_TOLERANCE_EM = 0.5;
 
 /**
@@ -18,7 +21,10 @@ export function pairRatesWithNames(labels: readonly Label[]): Pairing[] {
       pairing,
       support: neighbors
         .filter(other => isSameArrangement(pairing, other))
-        .reduce((sum, other) => sum + other.weight / 2, pairing.weight),
+        .reduce(
+          (sum, other) => sum + other.weight * SUPPORT_FACTOR,
+          pairing.weight,
+        ),
     }))
     .sort((first, second) => second.support - first.support);
 

@@ -5,7 +5,9 @@ import {isKnownName, isKnownWord} from '../text/knownNames';
 import {isConnective} from '../text/wrapping';
 
 const MAX_ICON_CHARACTER_COUNT = 3;
+/** A short word is an icon above this multiple of the longest word's font size. */
 const MAX_FONT_SIZE_RATIO = 1.45;
+/** An abbreviation or a capitalised word of three characters: "АЗС", "H&M", "Gas", "Ж/д". */
 const SHORT_NAME = /^\p{Lu}(?:[&/.]?[\p{Lu}\d]+|[\p{Ll}/]\p{Ll})[»,.]?$/u;
 const UP_TO_WORD = /^(?:до|up|to)$/i;
 
@@ -32,6 +34,7 @@ export function removeIcons(
     : [];
 }
 
+/** A percent sign or a time counts as long, since icons are seldom read as either. */
 function isTooLongForIcon(text: string): boolean {
   return (
     /%|\d:\d\d/.test(text) ||

@@ -27,7 +27,10 @@ export interface Reading extends Word {
   spaceWidth: number;
 }
 
+/** A word this near to the edge of a tile may be cut. */
 const CUT_MARGIN_PIXELS = 3;
+/** The same for the right edge of the image, relative to the word's height. */
+const CUT_MARGIN_TO_HEIGHT_RATIO = 1 / 3;
 /** A wider gap inside a rate is a digit that was not read. */
 const MAX_SPACE_TO_HEIGHT_RATIO = 0.75;
 
@@ -94,7 +97,7 @@ function isCutByTileEdge(
 /** The last tile of a carousel is partly off the screen. */
 function isCutByRightEdge(word: Word, image: ImageSize): boolean {
   return (
-    image.width - getRight(word) < word.height / 3 &&
+    image.width - getRight(word) < CUT_MARGIN_TO_HEIGHT_RATIO * word.height &&
     /\p{L}{3}[^%]*$/u.test(word.text)
   );
 }
@@ -117,6 +120,7 @@ function joinSplitRates(chain: readonly Word[]): Word[] {
   return words;
 }
 
+/** Whether `next` is the percent sign or the decimal digit of `word`. */
 function isSplitRate(word: Word, next: Word): boolean {
   return (
     /\d %|^\+?\d[.,] \d%?$/.test(`${word.text} ${next.text}`) &&

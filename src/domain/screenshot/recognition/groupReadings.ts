@@ -13,6 +13,10 @@ export interface ReadingGroup {
 const LATIN_LETTER = /[a-z]/i;
 const CYRILLIC_LETTER = /[а-яё]/i;
 const SCREEN_WORD = compileWords(`^(?:${CONNECTIVE}|${MONTH}|${REWARD})$`);
+/**
+ * Digits, or letters in lower, title or upper case, with punctuation only
+ * around the word or between its parts: "Chick-fil-A", but not "PomaWka".
+ */
 const WELL_FORMED_WORD =
   /^[«"“(]?(?:(?:\p{Lu}?\p{Ll}+|\p{Lu}+|\d+)(?:[-&/.'’](?!$)|[+»"”),.:]{0,2}$))+$/u;
 
@@ -28,6 +32,11 @@ const EASILY_LOST_TEXT_BONUS = 1;
 /** A name that is joined to its rate would win with it, however badly it was read. */
 const JOINED_NAME = /(?!upto)\p{L}{4}/iu;
 const JOINED_NAME_PENALTY = 0.5;
+
+/** The share of its confidence that a reading adds to another of the same rate. */
+const VOTE_FACTOR = 0.5;
+/** Makes a confidence of 0.75 count a tenth as much as 1 towards an alphabet. */
+const CONFIDENCE_EXPONENT = 8;
 
 /** Groups the `readings` of several passes by word and selects the most credible one of each. */
 export function groupReadings(readings: readonly Reading[]): ReadingGroup[] {
@@ -88,7 +97,8 @@ function detectAlphabet(readings: readonly Reading[]): RegExp {
     readings
       .filter(({text}) => letter.test(text))
       .reduce(
-        (sum, {text, confidence}) => sum + text.length * confidence ** 8,
+        (sum, {text, confidence}) =>
+          sum + text.length * confidence ** CONFIDENCE_EXPONENT,
         0,
       );
   return sumEvidence(CYRILLIC_LETTER) > sumEvidence(LATIN_LETTER)
@@ -103,7 +113,10 @@ function sumVotes(reading: Reading, alternatives: readonly Reading[]): number {
       ({rateDigits}) =>
         rateDigits !== null && rateDigits === reading.rateDigits,
     )
-    .reduce((sum, other) => sum + other.confidence / 2, reading.confidence);
+    .reduce(
+      (sum, other) => sum + other.confidence * VOTE_FACTOR,
+      reading.confidence,
+    );
 }
 
 function getBonus({text, rateDigits, pass}: Reading, alphabet: RegExp): number {

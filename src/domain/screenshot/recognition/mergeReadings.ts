@@ -3,6 +3,9 @@ import {UNREAD_RATE} from '../text/findRates';
 import type {Reading} from './createReadings';
 import {groupReadings, isConfirmed, type ReadingGroup} from './groupReadings';
 
+/** Readings start at the same position when their left edges are within this tolerance. */
+const EDGE_TOLERANCE_TO_HEIGHT_RATIO = 0.25;
+
 /**
  * Returns the best reading of each word. A percent on which the passes cannot
  * agree becomes `UNREAD_RATE`, so that it is never guessed.
@@ -20,7 +23,11 @@ function mergeWord(group: ReadingGroup): Word {
   const {best, alternatives} = group;
   // Tesseract sometimes leaves a word's last letter out of its box.
   const widths = alternatives
-    .filter(other => Math.abs(other.left - best.left) < best.height / 4)
+    .filter(
+      other =>
+        Math.abs(other.left - best.left) <
+        EDGE_TOLERANCE_TO_HEIGHT_RATIO * best.height,
+    )
     .map(other => other.width)
     .filter(width => width < best.width + best.height);
   return {

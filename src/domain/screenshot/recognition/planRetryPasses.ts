@@ -15,6 +15,8 @@ import {
 const MAX_RETRIED_LINE_COUNT = 30;
 /** Smaller text is illegible, and its scale would have no bound. */
 const MIN_FONT_SIZE_PIXELS = 6;
+/** A percent sign, or a leading number whose sign may have been misread. */
+const POSSIBLE_RATE = /%|^\S?\d/;
 const PADDING_EM = 0.3;
 const BACKGROUND_RUN_LENGTH_EM = 1.3;
 const RETRY_PASS_SETTINGS = [
@@ -36,7 +38,7 @@ export function planRetryPasses(
     .map(group => group.best);
   const rows = [
     ...layout.pairings.flatMap(({rate, name}) => [rate, name]),
-    ...layout.unpairedLabels.filter(label => /%|^\S?\d/.test(label.text)),
+    ...layout.unpairedLabels.filter(label => POSSIBLE_RATE.test(label.text)),
   ];
   return listLinesWithWords(
     rows.flatMap(label => label.lines),

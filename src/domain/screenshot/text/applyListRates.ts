@@ -8,6 +8,7 @@ const LIST_INTRODUCTION = compileWords(
   '(?:these|following)(?: \\w+)? categories|combined purchases|(?:этих?|следующи[ех]) категори…|(?:on|at|in|на|в|категориях):$',
 );
 
+/** The first label of a tab bar, which ends the content of a screen. */
 const FIRST_TAB = /^(?:home|accounts?|главн(?:ая|ый))$/i;
 
 /** Whether `text` announces a list: "Earn 5% in these categories". */

@@ -1,7 +1,9 @@
 import {isKnownName} from './knownNames';
 import {isConnective} from './wrapping';
 
+/** Excludes quotes, and a final "+", ")" or "…", which may belong to a name. */
 const EDGE_PUNCTUATION = /^[^\p{L}\p{N}«"“]+|[^\p{L}\p{N}+)»"”…]+$/gu;
+/** Captures text that is quoted as a whole, or precedes an unmatched closing mark. */
 const ENCLOSED_TEXT = /^[«"“]([^«»"“”]*)[»"”]?$|^([^«"“(]*)[»"”)]$/;
 
 /** Removes the characters that icons are read as, and the punctuation and quotes around `text`. */
@@ -23,6 +25,7 @@ export function cleanName(text: string): string {
     .trim();
 }
 
+/** Up to two letters or digits are an icon, unless they form a word, as "S7" and "H&M" do. */
 function isLeadingIcon(token: string, nextToken: string): boolean {
   const characterCount = countAlphanumerics(token);
   if (characterCount === 0 || characterCount > 2) {

@@ -20,6 +20,7 @@ const PREPOSITION =
 const LEADING_FILLER = compileWords(
   `^${FILLER}(?: ${FILLER})*(?: ${PREPOSITION}|[ ,:–—-]+(?:${SUBTITLE_START}) .*)?`,
 );
+/** Filler and conjunctions before the next rate: "dining and earn", ", plus". */
 const TRAILING_FILLER = compileWords(
   `(?:(?:${FILLER}|and|и) )*(?:${FILLER}|and|и)$|(?<=^|, )plus$`,
 );

@@ -16,9 +16,11 @@ export interface Rate {
 export const UNREAD_RATE = '?%';
 
 const UP_TO = /(?<!\p{L})(?:до|up ?to) ?/u;
+/** The lower bound of a range, which makes its rate an upper limit: "1–", "от 1% до ". */
 const RANGE_START =
   /(?<!\S)(?:\d{1,2}(?:[.,]\d)?%?[-–—]|(?:от|from) \d{1,2}(?:[.,]\d)? ?%? (?:до|to) )/u;
 const SIGN = /(?<!\S)(?:[-−–]|\+ ?)/u;
+/** An entire numeric token, or "1, 5", ".5" or the "?" of `UNREAD_RATE`. */
 const NUMBER = /(?<!\S)(?:\d, \d|\.\d+|\?)|(?<!\d[.,]?)\d+(?:[.,]\d+)*/u;
 const RATE = new RegExp(
   `(${UP_TO.source}|${RANGE_START.source})?(${SIGN.source})?(${NUMBER.source}) ?[%％]`,

@@ -9,12 +9,14 @@ import {
   SUBTITLE_START,
 } from './vocabulary';
 
+/** Ordered for comparison. A score also multiplies the weight of a pairing. */
 export const NAME_SCORES = {none: 0, doubtful: 0.4, plausible: 1, known: 1.3};
 
 const NOT_A_NAME = compileWords(
   `${HEADING}|^(?:${SUBTITLE_KEYWORD})|^(?:${CONTROL}|${CONNECTIVE})$`,
 );
 const SUBTITLE = compileWords(`^(?:${SUBTITLE_START})|(?:only|left)$`);
+/** One or two characters, or three that start in lower case. */
 const ICON_LIKE = /^\p{Ll}?..?$/u;
 const AMOUNT_OR_DATE = /[$€£] ?\d|\d ?(?:₽|руб)|\d[ ,]000|\d[:/]\d\d/;
 

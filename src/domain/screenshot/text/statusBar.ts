@@ -1,6 +1,9 @@
+/** A time at the start of a line, after at most three characters read from icons. */
 const CLOCK = /^\W{0,3}[012]?\d:[0-5]\d(?!\d)/;
+/** A network type, or a time that is not a deadline such as "until 23:59". */
 const STATUS_BAR_ITEM =
   /(?<!(?:до|until|by|at) )\b(?:[012]?\d:[0-5]\d|(?:Vo)?LTE|[345]G)\b/;
+/** A percentage with only symbols around it. */
 const BATTERY_LEVEL = /^[^\p{L}\d]{0,8}\d{1,3} ?%[^\p{L}\d]{0,8}$/u;
 const MAX_STATUS_BAR_LINE_COUNT = 4;
 

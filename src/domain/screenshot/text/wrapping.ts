@@ -1,9 +1,11 @@
 import {compileWords, CONNECTIVE} from './vocabulary';
 
 const CONNECTIVE_WORD = compileWords(`^(?:${CONNECTIVE}|&)$`);
+/** Includes the first half of "5% cash back", and excludes the end of "Drive-in". */
 const TRAILING_CONNECTIVE = compileWords(
   `(?<!-)(?:${CONNECTIVE}|(?<=% )cash)$`,
 );
+/** A final comma, hyphen or ampersand, or an unclosed quote. */
 const OPEN_PUNCTUATION = /(?:\p{L}[,-]| &|«[^«»]*)$/u;
 
 export function isConnective(word: string): boolean {
