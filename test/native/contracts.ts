@@ -1,27 +1,16 @@
-import {readFileSync} from 'node:fs';
-import path from 'node:path';
-import {DOMParser, onWarningStopParsing} from '@xmldom/xmldom';
 import ts from 'typescript';
 
 import packageJson from '../../package.json';
+import {listFiles, readProjectFile} from './projectFiles';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const URL_SCHEME = 'whichback';
 export const APP_VERSION = packageJson.version;
 export const CODEGEN_CONFIG = packageJson.codegenConfig;
 
-/** Every `filePath` in this module is relative to the project's root. */
-export function readProjectFile(filePath: string) {
-  return readFileSync(path.join(PROJECT_DIRECTORY, filePath), 'utf8');
-}
-
-/** Throws on any XML error or warning. */
-export function parseXmlFile(filePath: string) {
-  return new DOMParser({onError: onWarningStopParsing}).parseFromString(
-    readProjectFile(filePath),
-    'text/xml',
-  );
-}
+export const SNAPSHOT_TYPES_PATH = 'src/domain/widget/widgetSnapshot.ts';
+export const REMINDER_TYPES_PATH =
+  'src/services/ReminderScheduler/ReminderScheduler.ts';
+export const RECOGNITION_TYPES_PATH = 'src/specs/NativeTextRecognizer.ts';
 
 function getMembers(filePath: string, typeName: string) {
   const {statements} = ts.createSourceFile(
@@ -64,7 +53,6 @@ function getMethodSignatures(filePath: string) {
         name: parameter.name.getText(),
         type: parameter.type?.getText(),
       })),
-      returnType: method.type?.getText(),
     }));
 }
 
@@ -80,12 +68,8 @@ function getRegisteredName(filePath: string) {
 
 /** Each Turbo Module with the name that JavaScript requests and its methods. Types are source text. */
 export function getTurboModules() {
-  return ts.sys
-    .readDirectory(path.join(PROJECT_DIRECTORY, CODEGEN_CONFIG.jsSrcsDir))
-    .map(absolutePath => path.relative(PROJECT_DIRECTORY, absolutePath))
-    .map(filePath => ({
-      filePath,
-      name: getRegisteredName(filePath),
-      methods: getMethodSignatures(filePath),
-    }));
+  return listFiles(CODEGEN_CONFIG.jsSrcsDir, /\.ts$/).map(filePath => ({
+    name: getRegisteredName(filePath),
+    methods: getMethodSignatures(filePath),
+  }));
 }

@@ -1,7 +1,6 @@
 import path from 'node:path';
 
-import {readProjectFile} from '../contracts';
-import {findCaptures, listFiles} from '../search';
+import {findCaptures, listFiles, readProjectFile} from '../projectFiles';
 import {findElements, RESOURCE_DIRECTORY} from './androidProject';
 
 /** A resource that exists only under such a qualifier is missing on other devices. */

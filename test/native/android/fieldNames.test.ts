@@ -1,11 +1,11 @@
-import {getFieldNames} from '../contracts';
-import {findCaptures} from '../search';
+import {
+  getFieldNames,
+  RECOGNITION_TYPES_PATH,
+  REMINDER_TYPES_PATH,
+  SNAPSHOT_TYPES_PATH,
+} from '../contracts';
+import {findCaptures} from '../projectFiles';
 import {readKotlinFile} from './androidProject';
-
-const SNAPSHOT_TYPES_PATH = 'src/domain/widget/widgetSnapshot.ts';
-const REMINDER_TYPES_PATH =
-  'src/services/ReminderScheduler/ReminderScheduler.ts';
-const RECOGNITION_TYPES_PATH = 'src/specs/NativeTextRecognizer.ts';
 
 const UNDISPLAYED_SNAPSHOT_FIELDS = ['generatedAt', 'percent'];
 

@@ -1,12 +1,12 @@
 import path from 'node:path';
 
 import appJson from '../../../app.json';
-import {APP_VERSION, readProjectFile, URL_SCHEME} from '../contracts';
-import {findCaptures, listFiles} from '../search';
+import {APP_VERSION, URL_SCHEME} from '../contracts';
+import {findCaptures, listFiles, readProjectFile} from '../projectFiles';
 import {
   APP_BUILD_SCRIPT_PATH,
   APPLICATION_ID,
-  KOTLIN_DIRECTORY,
+  KOTLIN_FILES,
   readKotlinFile,
   SOURCE_DIRECTORY,
 } from './androidProject';
@@ -15,7 +15,6 @@ const TEMPLATE_TEXT_PATTERN =
   /HelloWorld|MyReactNativePackage|Customize your|Add project specific|Caution!/;
 
 const buildScript = readProjectFile(APP_BUILD_SCRIPT_PATH);
-const kotlinFiles = listFiles(KOTLIN_DIRECTORY, /\.kt$/);
 
 function hasMatchingPackage(filePath: string) {
   const directory = path.relative(
@@ -38,7 +37,7 @@ describe('Android identifiers', () => {
 
   it('declares each Kotlin file in the package of its directory', () => {
     expect(
-      kotlinFiles.filter(filePath => !hasMatchingPackage(filePath)),
+      KOTLIN_FILES.filter(filePath => !hasMatchingPackage(filePath)),
     ).toEqual([]);
   });
 
@@ -58,7 +57,7 @@ describe('Android identifiers', () => {
     const filePaths = [
       APP_BUILD_SCRIPT_PATH,
       'android/app/proguard-rules.pro',
-      ...kotlinFiles,
+      ...KOTLIN_FILES,
       ...listFiles(SOURCE_DIRECTORY, /\.xml$/),
     ];
 

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import {planPagePasses} from '@domain/screenshot/recognition/planPagePasses';
-import {listFiles} from '../search';
+import {listFiles} from '../projectFiles';
 import {SOURCE_DIRECTORY} from './androidProject';
 
 describe('Android recognition models', () => {

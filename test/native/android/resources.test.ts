@@ -1,11 +1,15 @@
 import path from 'node:path';
 
-import {parseXmlFile, readProjectFile} from '../contracts';
-import {findCaptures, listFiles} from '../search';
+import {
+  findCaptures,
+  listFiles,
+  parseXmlFile,
+  readProjectFile,
+} from '../projectFiles';
 import {
   findAttributeValues,
   findElements,
-  KOTLIN_DIRECTORY,
+  KOTLIN_FILES,
   RESOURCE_DIRECTORY,
   SOURCE_DIRECTORY,
 } from './androidProject';
@@ -19,7 +23,6 @@ const ENGLISH_STRINGS_PATH = `${RESOURCE_DIRECTORY}/values/strings.xml`;
 const RUSSIAN_STRINGS_PATH = `${RESOURCE_DIRECTORY}/values-ru/strings.xml`;
 
 const xmlFiles = listFiles(SOURCE_DIRECTORY, /\.xml$/);
-const kotlinFiles = listFiles(KOTLIN_DIRECTORY, /\.kt$/);
 
 function findMissing(required: string[], available: string[]) {
   return required.filter(name => !available.includes(name));
@@ -37,7 +40,7 @@ describe('Android resources', () => {
   });
 
   it('resolves every reference in Kotlin', () => {
-    const references = kotlinFiles.flatMap(getKotlinReferences);
+    const references = KOTLIN_FILES.flatMap(getKotlinReferences);
 
     expect(findMissing(references, getDefaultResources())).toEqual([]);
   });
@@ -45,7 +48,7 @@ describe('Android resources', () => {
   it('has no unused resource', () => {
     const references = [
       ...xmlFiles.flatMap(getXmlReferences),
-      ...kotlinFiles.flatMap(getKotlinReferences),
+      ...KOTLIN_FILES.flatMap(getKotlinReferences),
     ];
 
     expect(findMissing(getDefaultResources(), references)).toEqual([]);
@@ -71,7 +74,7 @@ describe('Android resources', () => {
 
   // A method that is not remotable fails only in the launcher, and on some API levels.
   it('calls no widget view method by its name as a string', () => {
-    const methodNames = kotlinFiles.flatMap(filePath =>
+    const methodNames = KOTLIN_FILES.flatMap(filePath =>
       findCaptures(readProjectFile(filePath), /"(set[A-Z]\w+)"/g),
     );
 

@@ -1,6 +1,6 @@
-import {CODEGEN_CONFIG, getTurboModules, readProjectFile} from '../contracts';
-import {findCaptures, listFiles} from '../search';
-import {KOTLIN_DIRECTORY, readKotlinFile} from './androidProject';
+import {CODEGEN_CONFIG, getTurboModules} from '../contracts';
+import {findCaptures, readProjectFile} from '../projectFiles';
+import {KOTLIN_FILES, readKotlinFile} from './androidProject';
 
 /** The Kotlin type that codegen requires for each parameter type in src/specs. */
 const KOTLIN_TYPES = new Map<string | undefined, string>([
@@ -10,8 +10,9 @@ const KOTLIN_TYPES = new Map<string | undefined, string>([
 
 describe.each(getTurboModules())('$name on Android', ({name, methods}) => {
   const className = `${name.replace('Native', '')}Module`;
-  const source = listFiles(KOTLIN_DIRECTORY, /\.kt$/)
-    .filter(filePath => filePath.endsWith(`${className}.kt`))
+  const source = KOTLIN_FILES.filter(filePath =>
+    filePath.endsWith(`${className}.kt`),
+  )
     .map(readProjectFile)
     .join('');
 

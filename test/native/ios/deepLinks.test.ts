@@ -1,4 +1,4 @@
-import {readProjectFile} from '../contracts';
+import {readProjectFile} from '../projectFiles';
 
 it.each([
   [

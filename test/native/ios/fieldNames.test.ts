@@ -1,5 +1,10 @@
-import {getFieldNames, readProjectFile} from '../contracts';
-import {findCaptures} from '../search';
+import {
+  getFieldNames,
+  RECOGNITION_TYPES_PATH,
+  REMINDER_TYPES_PATH,
+  SNAPSHOT_TYPES_PATH,
+} from '../contracts';
+import {findCaptures, readProjectFile} from '../projectFiles';
 import {getDictionaryKeys, getPropertyNames} from './swiftSource';
 
 const MODULES_DIRECTORY = 'ios/Whichback/Modules';
@@ -15,12 +20,11 @@ function getExpectedFields(filePath, ...typeNames) {
 }
 
 describe('the widget', () => {
-  const contractPath = 'src/domain/widget/widgetSnapshot.ts';
   const swiftPath = 'ios/WhichbackWidget/WidgetSnapshot.swift';
 
   it('decodes the own and inherited fields of WidgetSnapshot', () => {
     expect(getPropertyNames(swiftPath, 'WidgetSnapshot').sort()).toEqual(
-      getExpectedFields(contractPath, 'WidgetSnapshot', 'WidgetMonth'),
+      getExpectedFields(SNAPSHOT_TYPES_PATH, 'WidgetSnapshot', 'WidgetMonth'),
     );
   });
 
@@ -32,27 +36,25 @@ describe('the widget', () => {
     'WidgetLabels',
   ])('decodes the fields of %s', typeName => {
     expect(getPropertyNames(swiftPath, typeName).sort()).toEqual(
-      getExpectedFields(contractPath, typeName),
+      getExpectedFields(SNAPSHOT_TYPES_PATH, typeName),
     );
   });
 });
 
 describe('the reminder scheduler', () => {
-  const contractPath = 'src/services/ReminderScheduler/ReminderScheduler.ts';
   const swiftPath = `${MODULES_DIRECTORY}/ReminderScheduler/ReminderSchedule.swift`;
 
   it.each(['ReminderSchedule', 'Reminder'])(
     'decodes the fields of %s',
     typeName => {
       expect(getPropertyNames(swiftPath, typeName).sort()).toEqual(
-        getExpectedFields(contractPath, typeName),
+        getExpectedFields(REMINDER_TYPES_PATH, typeName),
       );
     },
   );
 });
 
 describe('the text recogniser', () => {
-  const contractPath = 'src/specs/NativeTextRecognizer.ts';
   const directory = `${MODULES_DIRECTORY}/TextRecognizer`;
 
   it.each([
@@ -64,14 +66,14 @@ describe('the text recogniser', () => {
         `${directory}/TextRecognizer.swift`,
         functionName,
       ).sort(),
-    ).toEqual(getExpectedFields(contractPath, typeName));
+    ).toEqual(getExpectedFields(RECOGNITION_TYPES_PATH, typeName));
   });
 
   // The other options are for Tesseract.
   it('reads the region and the scale of RecognitionOptions', () => {
     const source = readProjectFile(`${directory}/RCTNativeTextRecognizer.mm`);
     const expectedFields = getExpectedFields(
-      contractPath,
+      RECOGNITION_TYPES_PATH,
       'RecognitionOptions',
     ).filter(fieldName =>
       ['left', 'top', 'width', 'height', 'scale'].includes(fieldName),

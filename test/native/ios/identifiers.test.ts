@@ -1,5 +1,6 @@
 import appJson from '../../../app.json';
-import {readProjectFile, URL_SCHEME} from '../contracts';
+import {URL_SCHEME} from '../contracts';
+import {readProjectFile} from '../projectFiles';
 import {APP_TARGET, parsePlistFile, TARGETS, WIDGET_TARGET} from './iosFiles';
 import {CONFIGURATIONS, getBuildSettings} from './xcodeProject';
 

@@ -1,7 +1,6 @@
 import {Element} from '@xmldom/xmldom';
 
-import {parseXmlFile} from '../contracts';
-import {listFiles} from '../search';
+import {listFiles, parseXmlFile} from '../projectFiles';
 
 export const APP_TARGET = 'Whichback';
 export const WIDGET_TARGET = 'WhichbackWidget';

@@ -1,6 +1,5 @@
 import packageJson from '../../../package.json';
-import {readProjectFile} from '../contracts';
-import {listFiles} from '../search';
+import {listFiles, readProjectFile} from '../projectFiles';
 import {listIosFiles, parsePlistFile, TARGETS} from './iosFiles';
 
 function readApiReasons(filePath) {

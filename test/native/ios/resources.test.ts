@@ -1,8 +1,7 @@
 import path from 'node:path';
 
 import {LANGUAGES} from '@domain/text/language';
-import {readProjectFile} from '../contracts';
-import {findCaptures, listFiles} from '../search';
+import {findCaptures, listFiles, readProjectFile} from '../projectFiles';
 import {
   APP_TARGET,
   listIosFiles,

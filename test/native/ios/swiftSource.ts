@@ -1,7 +1,7 @@
 import swift from '@ast-grep/lang-swift';
 import {parse, registerDynamicLanguage, type SgNode} from '@ast-grep/napi';
 
-import {readProjectFile} from '../contracts';
+import {readProjectFile} from '../projectFiles';
 
 registerDynamicLanguage({swift});
 

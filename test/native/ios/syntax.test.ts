@@ -1,4 +1,4 @@
-import {parseXmlFile, readProjectFile} from '../contracts';
+import {parseXmlFile, readProjectFile} from '../projectFiles';
 import {listIosFiles, parsePlistFile} from './iosFiles';
 import {findSyntaxErrors} from './swiftSource';
 

@@ -1,5 +1,5 @@
-import {APP_VERSION, readProjectFile} from '../contracts';
-import {findCaptures, listFiles} from '../search';
+import {APP_VERSION} from '../contracts';
+import {findCaptures, listFiles, readProjectFile} from '../projectFiles';
 import {APP_TARGET, parsePlistFile, TARGETS, WIDGET_TARGET} from './iosFiles';
 import {
   CONFIGURATIONS,

@@ -3,13 +3,12 @@ import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
+import {CODEGEN_CONFIG, getTurboModules} from '../contracts';
 import {
-  CODEGEN_CONFIG,
-  getTurboModules,
+  findCaptures,
   PROJECT_DIRECTORY,
   readProjectFile,
-} from '../contracts';
-import {findCaptures} from '../search';
+} from '../projectFiles';
 import {listIosFiles} from './iosFiles';
 
 const SPEC_HEADER_PATH = `${CODEGEN_CONFIG.name}/${CODEGEN_CONFIG.name}.h`;

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import {parse} from '@bacons/xcode/json';
 
-import {readProjectFile} from '../contracts';
+import {readProjectFile} from '../projectFiles';
 
 export const CONFIGURATIONS = ['Debug', 'Release'];
 
