@@ -1,6 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import fc from 'fast-check';
 
+import {CHANGE_CONTEXT} from '@test/changeFactories';
 import {buildCard, buildCategory} from '@test/factories';
 import {addCard, setMonthSkipped} from '../card/cardChanges';
 import {CATEGORY_STATUSES} from '../category/category';
@@ -55,14 +56,10 @@ const userInputArbitrary = fc.record({
 /** Returns the data that the app's own change functions make of `input`. */
 function applyUserInput(input) {
   let data = EMPTY_USER_DATA;
-  let idCount = 0;
-  const context = {
-    createId: () => `id-${++idCount}`,
-    timestamp: '2027-03-08T12:00:00.000Z',
-  };
+
   function tryChange(change, request) {
     try {
-      data = change(data, request, context).data;
+      data = change(data, request, CHANGE_CONTEXT).data;
     } catch (error) {
       if (!(error instanceof ValidationError)) {
         throw error;
@@ -77,7 +74,7 @@ function applyUserInput(input) {
       tryChange(addCategory, {draft: {...draft, cardId}, repeatThroughMonth});
     }
     const request = {cardId, month: input.skippedMonth, isSkipped: true};
-    data = setMonthSkipped(data, request, context);
+    data = setMonthSkipped(data, request, CHANGE_CONTEXT);
   }
   return data;
 }

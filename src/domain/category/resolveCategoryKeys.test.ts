@@ -156,15 +156,17 @@ describe('resolveCategoryKeys', () => {
   it('resolves oversized text to nothing', () => {
     expect(resolveCategoryKeys('taxi, '.repeat(1000))).toEqual([]);
   });
-});
 
-it.each(['Shopping', 'Orders', 'Заказы', 'Карта'])(
-  'does not take the vague name %j for a base rate',
-  name => {
-    expect(resolveCategoryKeys(name)).toEqual([]);
-  },
-);
+  it.each(['Shopping', 'Orders', 'Заказы', 'Карта'])(
+    'does not take the vague name %j for a base rate',
+    name => {
+      expect(resolveCategoryKeys(name)).toEqual([]);
+    },
+  );
 
-it('applies a Russian adjective to the noun after the conjunction', () => {
-  expect(resolveCategoryKeys('Детские товары и одежда')).toEqual(['children']);
+  it('applies a Russian adjective to the noun after the conjunction', () => {
+    expect(resolveCategoryKeys('Детские товары и одежда')).toEqual([
+      'children',
+    ]);
+  });
 });

@@ -45,8 +45,18 @@ describe('statuses', () => {
       ['B', 'Taxi', 3],
     ]);
     expect(listCardNames(ranking[list])).toEqual(['A']);
-    expect(ranking.bestMatch?.card.name).toBe('B');
   });
+
+  it.each(['conditional', 'notActivated', 'capReached'])(
+    'never picks a %s category',
+    status => {
+      const {bestMatch} = rankRows('taxi', [
+        ['A', 'Taxi', 10, {status}],
+        ['B', 'Taxi', 3],
+      ]);
+      expect(bestMatch?.card.name).toBe('B');
+    },
+  );
 
   it('shows a used-up base rate as inactive', () => {
     const ranking = rankRows('taxi', [

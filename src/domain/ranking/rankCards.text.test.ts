@@ -70,6 +70,10 @@ describe('a partly typed query', () => {
   it("suggests the user's own categories first", () => {
     const {suggestions} = rankRows('f', [['A', 'Flowers', 5]]);
     expect(suggestions[0]?.name.en).toBe('Flowers');
+  });
+
+  it("suggests other completions beside the user's own", () => {
+    const {suggestions} = rankRows('f', [['A', 'Flowers', 5]]);
     expect(suggestions.length).toBeGreaterThan(1);
   });
 

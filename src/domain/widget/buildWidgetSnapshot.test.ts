@@ -4,12 +4,9 @@ import {
   CARDS,
   type CategoryRow,
 } from '@test/rankingFactories';
-import {
-  buildWidgetSnapshot,
-  type WidgetLocalization,
-} from './buildWidgetSnapshot';
+import {buildWidgetSnapshot} from './buildWidgetSnapshot';
 
-const localization: WidgetLocalization = {
+const localization = {
   language: 'en',
   labels: {monthNames: [], noCards: 'No cards', noCategories: 'No categories'},
   formatPercent: percent => `${percent}%`,
@@ -19,6 +16,7 @@ function buildInput(marchRows: CategoryRow[]) {
   const categoriesByMonth = buildCategoriesByMonth({'2027-03': marchRows});
   return {
     cards: CARDS,
+    merchants: [],
     categoriesByMonth,
     now: new Date(2027, 2, 10),
     localization,
@@ -103,6 +101,7 @@ it('leaves out categories whose card is missing', () => {
 it('carries the next 12 months across the new year', () => {
   const {month, upcomingMonths} = buildWidgetSnapshot({
     cards: CARDS,
+    merchants: [],
     categoriesByMonth: buildCategoriesByMonth({'2028-01': [['A', 'Taxi', 3]]}),
     now: new Date(2027, 11, 31, 23, 59),
     localization,

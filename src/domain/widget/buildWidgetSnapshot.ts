@@ -25,7 +25,7 @@ const TOP_CATEGORY_COUNT = 4;
 
 const NO_CATEGORIES: readonly CashbackCategory[] = [];
 
-export interface WidgetLocalization {
+interface WidgetLocalization {
   language: Language;
   labels: WidgetLabels;
   /** Must depend on `language` alone, since its results are cached. */
@@ -36,7 +36,7 @@ interface SnapshotInput {
   cards: readonly Card[];
   categoriesByMonth: ReadonlyMap<MonthKey, readonly CashbackCategory[]>;
   /** The saved merchants, which decide the best card for an offer that names one. */
-  merchants?: readonly Merchant[];
+  merchants: readonly Merchant[];
   now: Date;
   localization: WidgetLocalization;
 }
@@ -53,7 +53,7 @@ const getContentCache = memoizeLastCall<
 export function buildWidgetSnapshot({
   cards,
   categoriesByMonth,
-  merchants = [],
+  merchants,
   now,
   localization,
 }: SnapshotInput): WidgetSnapshot {

@@ -1,9 +1,9 @@
 import {addScreenshot, buildReview} from '@test/reviewFactories';
 import {addBlankRow, editRow} from './review';
-import {getRowName, getRowPercentText, isRowChecked} from './reviewRow';
+import {isRowChecked, parseRow} from './reviewRow';
 
 function describeRows({rows}) {
-  return rows.map(row => `${getRowName(row)} ${getRowPercentText(row)}`);
+  return rows.map(parseRow).map(({draft}) => `${draft.name} ${draft.percent}`);
 }
 
 it('appends only the rows that an overlapping screenshot adds', () => {

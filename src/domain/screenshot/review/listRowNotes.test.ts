@@ -61,7 +61,7 @@ it('does not mark a retyped percent as rounded', () => {
 it.each([
   ['gives the reason of a suggestion', {}, 'rarelyBought'],
   ['drops that reason once the row is edited', {name: 'Fuel'}, 'bestRate'],
-])('%s', (_title, edits, type) => {
+])('%s', (_, edits, type) => {
   const explanation = {
     offer: {name: 'Flowers', percent: 5, status: 'active'},
     isChosen: false,

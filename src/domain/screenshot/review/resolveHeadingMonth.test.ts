@@ -17,7 +17,7 @@ it.each([
   ['uses the year of the heading', 4, 2026, '2026-04'],
   ['ignores a month that cannot be selected', 4, 2020, null],
   ['returns null when no month is named', null, null, null],
-])('%s', (_title, monthNumber, year, expected) => {
+])('%s', (_, monthNumber, year, expected) => {
   expect(resolveHeadingMonth({monthNumber, year}, '2027-03', '2027-03')).toBe(
     expected,
   );

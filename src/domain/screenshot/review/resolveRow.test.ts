@@ -11,7 +11,7 @@ describe('icon', () => {
       {name: 'Groceries', icon: 'star'},
       'star',
     ],
-  ])('%s', (_title, edits, expected) => {
+  ])('%s', (_, edits, expected) => {
     expect(
       resolveRow(buildReviewRow('Taxi 3%', edits), buildContext()).icon,
     ).toBe(expected);

@@ -33,7 +33,7 @@ export function getRowName({candidate, edits}: ReviewRow): string {
   return edits.name ?? candidate.name;
 }
 
-export function getRowPercentText({candidate, edits}: ReviewRow): string {
+function getRowPercentText({candidate, edits}: ReviewRow): string {
   return edits.percentText ?? String(candidate.percent ?? '');
 }
 
