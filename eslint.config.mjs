@@ -142,5 +142,6 @@ export default defineConfig(
   {
     files: JEST_FILES,
     extends: [jest.configs['flat/recommended']],
+    rules: {'jest/consistent-test-it': ['error', {fn: 'it'}]},
   },
 );
