@@ -29,10 +29,11 @@ export function isOverStorageLimit(texts: string[]): boolean {
 }
 
 function countUtf8Bytes(json: string): number {
-  const multiByteText = json.replace(/[ -\u007f]+/g, '');
+  // An unbounded run of megabytes can overflow the backtracking stack.
+  const multiByteText = json.replace(/[ -\u007f]{1,4096}/g, '');
   // Each half of a surrogate pair accounts for two of the pair's four bytes.
   const threeByteText = multiByteText.replace(
-    /[\u0080-\u07ff\ud800-\udfff]+/g,
+    /[\u0080-\u07ff\ud800-\udfff]{1,4096}/g,
     '',
   );
   return json.length + multiByteText.length + threeByteText.length;
