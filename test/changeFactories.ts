@@ -42,7 +42,7 @@ export function buildSeries(...months: MonthKey[]): CashbackCategory[] {
 }
 
 /** Returns `count` categories with different names. */
-export function buildCategories(
+export function buildNumberedCategories(
   count: number,
   overrides: Partial<CashbackCategory> = {},
 ): CashbackCategory[] {

@@ -2,7 +2,7 @@ import {validate as isUuid} from 'uuid';
 
 import {
   buildCardDraft,
-  buildCategories,
+  buildNumberedCategories,
   buildCategoryDraft,
   buildUserData,
 } from '@test/changeFactories';
@@ -128,7 +128,7 @@ describe('the storage limit', () => {
   const oversizedData = buildUserData({
     categories: [
       buildCategory({id: 'small'}),
-      ...buildCategories(20, {icon: 'x'.repeat(1024 * 1024)}),
+      ...buildNumberedCategories(20, {icon: 'x'.repeat(1024 * 1024)}),
     ],
   });
 

@@ -1,5 +1,5 @@
 import {
-  buildCategories,
+  buildNumberedCategories,
   buildCategoryDraft,
   buildSeries,
   buildUserData,
@@ -52,7 +52,9 @@ describe('addCategory', () => {
     [49, null],
     [50, 'categoryLimit'],
   ])('after %i categories gives the error %p', (count, expected) => {
-    expect(getErrorCode(() => addDraft(buildCategories(count)))).toBe(expected);
+    expect(getErrorCode(() => addDraft(buildNumberedCategories(count)))).toBe(
+      expected,
+    );
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import {
-  buildCategories,
+  buildNumberedCategories,
   buildUserData,
   CHANGE_CONTEXT,
   getErrorCode,
@@ -83,7 +83,7 @@ it('neither copies nor counts a category without a card', () => {
 it('refuses a copy that would pass the category limit', () => {
   const categories = [
     buildCategory(),
-    ...buildCategories(50, {month: '2027-04'}),
+    ...buildNumberedCategories(50, {month: '2027-04'}),
   ];
 
   expect(getErrorCode(() => copyMarchToApril(categories))).toBe(

@@ -1,5 +1,5 @@
 import {
-  buildCategories,
+  buildNumberedCategories,
   buildUserData,
   CHANGE_CONTEXT,
   getErrorCode,
@@ -75,7 +75,11 @@ it('skips an unchanged row', () => {
 
 it.each([
   ['duplicateName', [], [TAXI, {...TAXI, name: 'taxi '}]],
-  ['categoryLimit', buildCategories(49), [TAXI, {...TAXI, name: 'Cafes'}]],
+  [
+    'categoryLimit',
+    buildNumberedCategories(49),
+    [TAXI, {...TAXI, name: 'Cafes'}],
+  ],
   ['invalidValue', [], [{...TAXI, percent: 1.25}]],
 ])('refuses the whole import with %s', (expected, categories, rows) => {
   expect(getErrorCode(() => importIntoMarch(categories, rows))).toBe(expected);

@@ -1,5 +1,5 @@
 import {
-  buildCategories,
+  buildNumberedCategories,
   buildCategoryDraft,
   buildSeries,
   buildUserData,
@@ -47,12 +47,16 @@ describe('a single category', () => {
 
   it('can be edited in a full month', () => {
     expect(
-      updateMarch([march, ...buildCategories(49)], {name: 'Food'})[0].name,
+      updateMarch([march, ...buildNumberedCategories(49)], {name: 'Food'})[0]
+        .name,
     ).toBe('Food');
   });
 
   it('cannot move into a full month', () => {
-    const categories = [march, ...buildCategories(50, {month: '2027-04'})];
+    const categories = [
+      march,
+      ...buildNumberedCategories(50, {month: '2027-04'}),
+    ];
 
     expect(
       getErrorCode(() => updateMarch(categories, {month: '2027-04'})),
