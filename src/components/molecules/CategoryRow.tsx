@@ -17,7 +17,9 @@ interface CategoryRowProps {
 
 export function CategoryRow({category, detail, onPress}: CategoryRowProps) {
   const {t} = useTranslation();
-  const {isVeryNarrow} = useWindowClass();
+  const {isNarrow, isVeryNarrow} = useWindowClass();
+  // A pressable row shares its width with a menu button.
+  const hasBadge = onPress ? !isNarrow : !isVeryNarrow;
   const {name, percent} = category;
   const isActive = category.status === 'active';
   const description = joinDetails(detail, describeCategory(category, t));
@@ -31,7 +33,7 @@ export function CategoryRow({category, detail, onPress}: CategoryRowProps) {
         joinDetails(t('common.categoryRate', {name, percent}), description)
       }
       leading={
-        !isVeryNarrow && (
+        hasBadge && (
           <IconBadge
             icon={getCategoryIconName(category.icon)}
             tone={isActive ? 'neutral' : 'warning'}

@@ -49,20 +49,6 @@ export function SelectionQuestionSheet({form}: {form: ReviewForm}) {
       onClose={form.closeQuestion}>
       {closeSheet => (
         <>
-          <RowList>
-            {offers.map(({id, name, percent}) => (
-              <ListRow
-                key={id}
-                role="checkbox"
-                aria-checked={chosenIds.includes(id)}
-                title={name}
-                accessibilityLabel={t('common.categoryRate', {name, percent})}
-                leading={<CheckMark isChecked={chosenIds.includes(id)} />}
-                trailing={<PercentText percent={percent} />}
-                onPress={() => toggleOffer(id)}
-              />
-            ))}
-          </RowList>
           <View style={styles.alternatives}>
             <TextButton
               label={t('screenshot.help.title')}
@@ -78,6 +64,20 @@ export function SelectionQuestionSheet({form}: {form: ReviewForm}) {
               }
             />
           </View>
+          <RowList>
+            {offers.map(({id, name, percent}) => (
+              <ListRow
+                key={id}
+                role="checkbox"
+                aria-checked={chosenIds.includes(id)}
+                title={name}
+                accessibilityLabel={t('common.categoryRate', {name, percent})}
+                leading={<CheckMark isChecked={chosenIds.includes(id)} />}
+                trailing={<PercentText percent={percent} />}
+                onPress={() => toggleOffer(id)}
+              />
+            ))}
+          </RowList>
         </>
       )}
     </BottomSheet>
@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
   alternatives: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-around',
+    justifyContent: 'space-between',
     columnGap: spacing.gap,
-    marginTop: 4,
+    paddingHorizontal: spacing.page,
   },
 });
