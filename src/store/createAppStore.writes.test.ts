@@ -2,8 +2,8 @@ import {validate as isUuid} from 'uuid';
 
 import {
   buildCardDraft,
-  buildNumberedCategories,
   buildCategoryDraft,
+  buildNumberedCategories,
   buildUserData,
 } from '@test/changeFactories';
 import {buildCards, buildCategory, buildMerchant} from '@test/factories';

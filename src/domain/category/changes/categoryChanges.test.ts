@@ -1,6 +1,6 @@
 import {
-  buildNumberedCategories,
   buildCategoryDraft,
+  buildNumberedCategories,
   buildSeries,
   buildUserData,
   CHANGE_CONTEXT,
