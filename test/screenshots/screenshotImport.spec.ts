@@ -84,6 +84,9 @@ test('review', async ({page, t, importScreens, captureScreen}) => {
   await importScreens('sample', 'list');
   await waitForText(page, t('screenshot.title'));
   await captureScreen('import-review');
+  await pressButton(page, t('categoryEdit.repeatThrough'));
+  await page.getByRole('radio', {disabled: false}).nth(1).click();
+  await captureScreen('import-repeated');
   await pressRow(page, t('screenshot.row.menu', {name: ''}));
   await captureScreen('import-row-menu');
   await pressButton(page, t('common.close'));

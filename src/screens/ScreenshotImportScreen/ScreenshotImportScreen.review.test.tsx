@@ -37,6 +37,20 @@ it('saves the edited name, percent, icon and status', async () => {
   ]);
 });
 
+it("repeats a quarter's offers through a later month", async () => {
+  const {readStoredValue} = await startImport([['Cafes 5%']]);
+
+  await pressButton('Repeat through');
+  await selectOption('May 2027');
+  await pressButton('Add 1 category');
+
+  expect(readStoredValue('categories').map(({month}) => month)).toEqual([
+    '2027-03',
+    '2027-04',
+    '2027-05',
+  ]);
+});
+
 it('saves a row that is added by hand', async () => {
   const {readStoredValue} = await startImport([['Cafes 7%']]);
 

@@ -10,10 +10,10 @@ import {importCategories} from './importCategories';
 const TAXI = {name: 'Taxi', percent: 3, icon: 'taxi', status: 'active'};
 const CODES = {mccCodes: ['4121'], mccRanges: [{start: '3351', end: '3441'}]};
 
-function importIntoMarch(categories, rows) {
+function importIntoMarch(categories, rows, repeatThroughMonth) {
   const {data, result} = importCategories(
     buildUserData({categories}),
-    {cardId: 'card', month: '2027-03', rows},
+    {cardId: 'card', month: '2027-03', repeatThroughMonth, rows},
     CHANGE_CONTEXT,
   );
   return {categories: data.categories, result};
@@ -83,4 +83,31 @@ it.each([
   ['invalidValue', [], [{...TAXI, percent: 1.25}]],
 ])('refuses the whole import with %s', (expected, categories, rows) => {
   expect(getErrorCode(() => importIntoMarch(categories, rows))).toBe(expected);
+});
+
+it.each([
+  ['a new row', []],
+  ['an existing row', [buildCategory(TAXI)]],
+])('repeats %s as a series', (_, storedRows) => {
+  const {categories} = importIntoMarch(storedRows, [TAXI], '2027-05');
+
+  const {seriesId} = categories[0];
+  expect(seriesId).not.toBeNull();
+  expect(categories).toMatchObject(
+    ['2027-03', '2027-04', '2027-05'].map(month => ({
+      ...TAXI,
+      month,
+      seriesId,
+    })),
+  );
+});
+
+it('does not repeat a category that the screenshot lacks', () => {
+  const {categories} = importIntoMarch(
+    [buildCategory({name: 'Fuel'})],
+    [TAXI],
+    '2027-04',
+  );
+
+  expect(categories.map(({name}) => name)).toEqual(['Fuel', 'Taxi', 'Taxi']);
 });

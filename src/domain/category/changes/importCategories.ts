@@ -10,6 +10,7 @@ import {ValidationError} from '../../userData/ValidationError';
 import {type CashbackCategory, categorySchema} from '../category';
 import {indexLatestCategoriesByName} from '../indexLatestCategoriesByName';
 import {CategoryNameIndex} from './CategoryNameIndex';
+import {listRepeatMonths, startSeries} from './series';
 
 export type ImportedRow = Pick<
   CashbackCategory,
@@ -19,6 +20,8 @@ export type ImportedRow = Pick<
 export interface ImportCategoriesRequest {
   cardId: string;
   month: MonthKey;
+  /** Makes a series of each row that is not in one yet. */
+  repeatThroughMonth?: MonthKey | null;
   rows: ImportedRow[];
 }
 
@@ -35,7 +38,7 @@ export interface ImportCategoriesResult {
  */
 export function importCategories(
   data: UserData,
-  {cardId, month, rows}: ImportCategoriesRequest,
+  {cardId, month, repeatThroughMonth = null, rows}: ImportCategoriesRequest,
   context: ChangeContext,
 ): Change<ImportCategoriesResult> {
   getRecord(data.cards, cardId);
@@ -48,7 +51,8 @@ export function importCategories(
 
   const addedRows: CashbackCategory[] = [];
   const updatedRows: CashbackCategory[] = [];
-  for (const [name, row] of indexRowsByName(rows)) {
+  const rowsByName = indexRowsByName(rows);
+  for (const [name, row] of rowsByName) {
     const existing = existingByName.get(name);
     if (!existing) {
       const fields = {...row, cardId, month};
@@ -60,9 +64,19 @@ export function importCategories(
     }
   }
 
-  const categories = replaceRecords(data.categories, updatedRows);
+  const categories = replaceRecords(data.categories, updatedRows).concat(
+    addedRows,
+  );
+  const savedRows = replaceRecords(monthRows, updatedRows)
+    .filter(row => rowsByName.has(normalizeText(row.name)))
+    .concat(addedRows);
+  const months = listRepeatMonths(month, repeatThroughMonth);
   return {
-    data: {...data, categories: categories.concat(addedRows)},
+    data: startSeries(
+      {...data, categories},
+      {rows: savedRows, months},
+      context,
+    ),
     result: {
       addedCount: addedRows.length,
       updatedCount: updatedRows.length,

@@ -1,4 +1,5 @@
 import {listMonths, type MonthKey} from '../../month/month';
+import {replaceRecords} from '../../userData/records';
 import type {Change, ChangeContext, UserData} from '../../userData/userData';
 import type {CashbackCategory} from '../category';
 import {CategoryNameIndex} from './CategoryNameIndex';
@@ -69,4 +70,25 @@ export function repeatCategory(
       skippedCount: months.length - addedRows.length,
     },
   };
+}
+
+/** Repeats through `months` each of the stored `rows` that is in no series. */
+export function startSeries(
+  data: UserData,
+  {rows, months}: {rows: CashbackCategory[]; months: MonthKey[]},
+  context: ChangeContext,
+): UserData {
+  let nextData = data;
+  for (const row of rows) {
+    if (months.length > 0 && row.seriesId === null) {
+      const category = {...row, seriesId: context.createId()};
+      const categories = replaceRecords(nextData.categories, [category]);
+      nextData = repeatCategory(
+        {...data, categories},
+        {category, months},
+        context,
+      ).data;
+    }
+  }
+  return nextData;
 }

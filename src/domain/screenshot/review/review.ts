@@ -7,6 +7,7 @@ import {isRowChecked, type ReviewRow, type RowEdits} from './reviewRow';
 export interface ImportTarget {
   cardId: string;
   month: MonthKey;
+  repeatThroughMonth?: MonthKey | null;
 }
 
 /** The outcome of "Help me choose". */
@@ -100,6 +101,13 @@ export function setTargetCard(review: Review, cardId: string): Review {
 /** Also answers the month question. */
 export function setTargetMonth(review: Review, month: MonthKey): Review {
   return {...setTarget(review, {...review.target, month}), headingMonths: []};
+}
+
+export function setRepeatThroughMonth(
+  review: Review,
+  repeatThroughMonth: MonthKey | null,
+): Review {
+  return {...review, target: {...review.target, repeatThroughMonth}};
 }
 
 function setTarget(review: Review, target: ImportTarget): Review {

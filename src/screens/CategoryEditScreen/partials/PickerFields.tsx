@@ -8,11 +8,11 @@ import {ListRow} from '@components/molecules/ListRow';
 import {RowPanel} from '@components/molecules/RowPanel';
 import {IconPickerSheet} from '@components/organisms/IconPickerSheet';
 import {MonthPickerSheet} from '@components/organisms/MonthPickerSheet';
+import {RepeatPickerSheet} from '@components/organisms/RepeatPickerSheet';
 import {StatusPickerSheet} from '@components/organisms/StatusPickerSheet';
 import {
   addMonths,
   FUTURE_MONTH_COUNT,
-  listMonths,
   listSelectableMonths,
   type MonthKey,
 } from '@domain/month/month';
@@ -93,18 +93,10 @@ export function PickerFields() {
         />
       )}
       {overlay === 'repeat' && (
-        <MonthPickerSheet
-          title={t('categoryEdit.repeatThrough')}
-          months={listMonths(addMonths(month.value, 1), lastMonth)}
+        <RepeatPickerSheet
+          firstMonth={month.value}
+          currentMonth={currentMonth}
           selectedMonth={repeat.value}
-          shortcut={
-            repeat.value
-              ? {
-                  label: t('categoryEdit.stopRepeating'),
-                  onPress: () => repeat.onChange(null),
-                }
-              : undefined
-          }
           onSelect={repeat.onChange}
           onClose={closeOverlay}
         />

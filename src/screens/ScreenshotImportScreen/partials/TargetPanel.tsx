@@ -4,15 +4,18 @@ import {StyleSheet, View} from 'react-native';
 
 import {CardSwatch} from '@components/atoms/CardSwatch';
 import {Icon} from '@components/atoms/Icon';
+import {IconButton} from '@components/atoms/IconButton';
 import {Panel} from '@components/atoms/Panel';
 import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
 import {CardPickerSheet} from '@components/organisms/CardPickerSheet';
 import {MonthPickerSheet} from '@components/organisms/MonthPickerSheet';
+import {RepeatPickerSheet} from '@components/organisms/RepeatPickerSheet';
 import {listSelectableMonths} from '@domain/month/month';
 import {
   type ImportTarget,
   type Review,
+  setRepeatThroughMonth,
   setTargetCard,
   setTargetMonth,
 } from '@domain/screenshot/review/review';
@@ -34,7 +37,7 @@ interface TargetPanelProps {
 }
 
 export const TargetPanel = memo(function TargetPanel({
-  target: {cardId, month},
+  target: {cardId, month, repeatThroughMonth},
   imageUris,
   onChange,
 }: TargetPanelProps) {
@@ -44,7 +47,14 @@ export const TargetPanel = memo(function TargetPanel({
   const cards = useAppStore(state => state.cards);
   const currentMonth = useAppStore(state => state.currentMonth);
   const card = useCard(cardId);
-  const {overlay, openOverlay, closeOverlay} = useOverlay<'card' | 'month'>();
+  const {overlay, openOverlay, closeOverlay} = useOverlay<
+    'card' | 'month' | 'repeat'
+  >();
+  const months = listSelectableMonths(currentMonth);
+  const lastMonth =
+    repeatThroughMonth && repeatThroughMonth > month
+      ? repeatThroughMonth
+      : null;
 
   return (
     <Panel style={[styles.panel, isVeryNarrow && styles.stackedPanel]}>
@@ -61,12 +71,28 @@ export const TargetPanel = memo(function TargetPanel({
             onPress={() => openOverlay('card')}
           />
         )}
-        <TargetButton
-          label={t('common.month.choose', {month})}
-          value={formatMonthYear(month, language)}
-          leading={<Icon name="calendar-month" size={22} />}
-          onPress={() => openOverlay('month')}
-        />
+        <View style={styles.monthRow}>
+          <View style={styles.fill}>
+            <TargetButton
+              label={t('common.month.choose', {month})}
+              value={
+                lastMonth
+                  ? t('screenshot.monthRange', {month, lastMonth})
+                  : formatMonthYear(month, language)
+              }
+              leading={<Icon name="calendar-month" size={22} />}
+              onPress={() => openOverlay('month')}
+            />
+          </View>
+          <IconButton
+            label={t('categoryEdit.repeatThrough')}
+            icon="repeat"
+            size={22}
+            color={lastMonth ? 'primary' : 'textSecondary'}
+            isDisabled={month === months.at(-1)}
+            onPress={() => openOverlay('repeat')}
+          />
+        </View>
       </View>
       {overlay === 'card' && (
         <CardPickerSheet
@@ -79,9 +105,20 @@ export const TargetPanel = memo(function TargetPanel({
       {overlay === 'month' && (
         <MonthPickerSheet
           title={t('common.month.title')}
-          months={listSelectableMonths(currentMonth)}
+          months={months}
           selectedMonth={month}
           onSelect={key => onChange(review => setTargetMonth(review, key))}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'repeat' && (
+        <RepeatPickerSheet
+          firstMonth={month}
+          currentMonth={currentMonth}
+          selectedMonth={lastMonth}
+          onSelect={key =>
+            onChange(review => setRepeatThroughMonth(review, key))
+          }
           onClose={closeOverlay}
         />
       )}
@@ -119,6 +156,7 @@ const styles = StyleSheet.create({
   stackedPanel: {flexDirection: 'column', gap: 0},
   fill: {flex: 1},
   fullWidth: {alignSelf: 'stretch'},
+  monthRow: {flexDirection: 'row', alignItems: 'center', marginRight: -12},
   overline: {marginTop: 8},
   button: {
     minHeight: sizes.touchTarget,
