@@ -1,9 +1,17 @@
+import {readFileSync} from 'node:fs';
 import type {Browser, Page} from '@playwright/test';
 
 const ICON_COLORS = ['#b9c4f2', '#b3dcc0', '#f2c7ae', '#eeb8d0', '#ead98f'];
 
+/** Embedded, so that recognition does not depend on the machine's fonts. */
+const FONT_BASE64 = readFileSync(
+  `${__dirname}/../../src/assets/fonts/inter_regular.ttf`,
+  'base64',
+);
+
 const BANK_STYLE = `
-  body {margin: 0; padding: 56px 20px; font: 17px sans-serif; color: #16161d; background: white}
+  @font-face {font-family: Inter; src: url(data:font/ttf;base64,${FONT_BASE64})}
+  body {margin: 0; padding: 56px 20px; font: 17px Inter; color: #16161d; background: white}
   h1 {margin: 0 0 20px; font-size: 24px}
   p {display: flex; align-items: center; gap: 14px; margin: 0; padding: 12px 0}
   i {flex: none; width: 36px; height: 36px; border-radius: 50%}
